@@ -1,0 +1,3 @@
+export const LANGUAGES = ["en", "de", "it"] as const;
+
+export type Language = (typeof LANGUAGES)[number];
