@@ -1,0 +1,14 @@
+import type { LaunchOptions } from "@playwright/test";
+import which from "which";
+
+/** Uses `CHROMIUM_PATH`, or `chromium` on the PATH, and disables its own network requests. */
+export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--disable-sync",
+  ],
+};

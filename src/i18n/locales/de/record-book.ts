@@ -1,0 +1,3 @@
+import type { recordBook as english } from "../en/record-book";
+
+export const recordBook: typeof english = {};

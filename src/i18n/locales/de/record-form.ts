@@ -1,0 +1,3 @@
+import type { recordForm as english } from "../en/record-form";
+
+export const recordForm: typeof english = {};

@@ -1,0 +1,3 @@
+import type { fertilization as english } from "../en/fertilization";
+
+export const fertilization: typeof english = {};

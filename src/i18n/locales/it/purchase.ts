@@ -1,0 +1,3 @@
+import type { purchase as english } from "../en/purchase";
+
+export const purchase: typeof english = {};

@@ -1,0 +1,3 @@
+import type { recordList as english } from "../en/record-list";
+
+export const recordList: typeof english = {};

@@ -1,0 +1,3 @@
+import type { seasonReport as english } from "../en/season-report";
+
+export const seasonReport: typeof english = {};

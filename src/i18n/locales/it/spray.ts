@@ -1,0 +1,3 @@
+import type { spray as english } from "../en/spray";
+
+export const spray: typeof english = {};

@@ -1,0 +1,85 @@
+import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type AccessibilityProps } from "react-native";
+
+import { sizes, spacing } from "@/theme/tokens";
+
+import { Divider } from "./divider";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+export type ListRowProps = AccessibilityProps & {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+  /** Rendered below the subtitle. */
+  readonly children?: ReactNode;
+  readonly hasChevron?: boolean;
+  readonly onPress?: () => void;
+};
+
+/** A full-width row with its own page margin and bottom divider. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  hasChevron = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <Text variant="bodyLarge" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text color="textSecondary" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children ? <View style={styles.details}>{children}</View> : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && <Icon source={ArrowRight01Icon} size="medium" color="textSecondary" />}
+    </>
+  );
+  return (
+    <View>
+      {onPress ? (
+        <Touchable
+          feedback="highlight"
+          onPress={() => onPress()}
+          style={styles.row}
+          {...accessibilityProps}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      <Divider isInset />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  body: { flex: 1 },
+  details: { marginTop: spacing.xs, gap: spacing.xs },
+  trailing: { maxWidth: "42%", alignItems: "flex-end" },
+});

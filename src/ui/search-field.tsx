@@ -1,0 +1,78 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
+import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
+import type { ReactElement } from "react";
+import { TextInput, View } from "react-native";
+
+import { useLocalization } from "@/i18n/use-localization";
+import { MAX_FONT_SCALE, radii, sizes, spacing } from "@/theme/tokens";
+import { createThemedStyles, useColors } from "@/theme/use-theme";
+
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { useInputStyles } from "./input-styles";
+
+const MAX_QUERY_LENGTH = 100;
+
+type SearchFieldProps = {
+  /** Also the accessible name. */
+  readonly placeholder: string;
+  readonly query: string;
+  readonly onChangeQuery: (query: string) => void;
+  /** A sheet moves with the keyboard only for its own input component. */
+  readonly isInSheet?: boolean;
+};
+
+export function SearchField({
+  placeholder,
+  query,
+  onChangeQuery,
+  isInSheet = false,
+}: SearchFieldProps): ReactElement {
+  const { t } = useLocalization();
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const colors = useColors();
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  return (
+    <View style={styles.box}>
+      <Icon source={Search01Icon} size="medium" color="textSecondary" />
+      <Input
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        value={query}
+        onChangeText={onChangeQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={inputStyles.text}
+      />
+      {query !== "" && (
+        <IconButton
+          icon={Cancel01Icon}
+          size="medium"
+          color="textSecondary"
+          accessibilityLabel={t("common.clearSearch")}
+          onPress={() => onChangeQuery("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.secondaryBackground,
+  },
+}));

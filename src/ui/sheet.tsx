@@ -1,0 +1,146 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import { useFocusEffect } from "expo-router";
+import { use, useCallback, useEffect, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import Animated, { FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLocalization } from "@/i18n/use-localization";
+import { durationsMs, opacities, radii, spacing } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/use-theme";
+
+import { SetOpenSheetCountContext } from "./screen";
+
+const TALL_SNAP_POINTS = ["90%"];
+const ANIMATION_CONFIG = { duration: durationsMs.standard };
+const EXIT_ANIMATION = FadeOut.duration(durationsMs.short);
+
+type SheetProps = {
+  /** Called after a drag down, a press on the backdrop or the system's back action. */
+  readonly onClose: () => void;
+  /** A tall sheet has a fixed height and brings its own list. Otherwise it fits its content. */
+  readonly isTall?: boolean;
+  /** False for content with a vertical gesture of its own, such as a picker wheel. */
+  readonly isContentDraggable?: boolean;
+  /**
+   * Rendered through a portal, one commit later and outside the caller's context providers. The
+   * state of a text input must therefore live in a component inside `children`.
+   */
+  readonly children: ReactNode;
+};
+
+/** A bottom sheet that is open while it is mounted. It needs a `Screen` ancestor. */
+export function Sheet({
+  onClose,
+  isTall = false,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOpenSheetCount?.((count) => count + 1);
+    return () => setOpenSheetCount?.((count) => count - 1);
+  }, [setOpenSheetCount]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <Portal>
+      <Animated.View
+        exiting={EXIT_ANIMATION}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          // By default the library exposes the whole sheet as one slider, which hides its controls.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose
+          enableContentPanningGesture={isContentDraggable}
+          keyboardBehavior={isTall ? "extend" : "interactive"}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top}
+          animationConfigs={ANIMATION_CONFIG}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}
+        >
+          {isTall ? (
+            <View style={styles.tallContent}>{children}</View>
+          ) : (
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
+            >
+              {children}
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={opacities.backdrop}
+      accessibilityLabel={t("common.close")}
+      accessibilityHint={t("common.close")}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.overlayBackground,
+  },
+  handle: {
+    alignSelf: "center",
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.inputBorder,
+  },
+  tallContent: { flex: 1 },
+}));

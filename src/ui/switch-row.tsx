@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+
+import { useColors } from "@/theme/use-theme";
+
+import { ListRow } from "./list-row";
+
+type SwitchRowProps = {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly value: boolean;
+  readonly onChange: (value: boolean) => void;
+};
+
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ true: colors.success, false: colors.inputBorder }}
+          thumbColor={colors.switchThumb}
+        />
+      }
+    />
+  );
+}
