@@ -1,0 +1,9 @@
+export { AppProviders } from "./app-providers";
+export { NotFoundScreen } from "./not-found-screen";
+export { RenderFailureScreen } from "./render-failure-screen";
+export { RootLayout } from "./root-layout";
+export { SeasonSelector } from "./season-selector";
+export { StoreLoader } from "./store-loader";
+export { TabsLayout } from "./tabs-layout";
+export { useLogExport } from "./use-log-export";
+export { useShareFile } from "./use-share-file";
