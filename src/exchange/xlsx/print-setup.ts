@@ -1,0 +1,71 @@
+import type { PrintedPageHeaderFooter } from "write-excel-file/features";
+import type { Feature, FileContent } from "write-excel-file/universal-single-thread";
+import {
+  getSelfClosingTagMarkup,
+  insertElementMarkupAccordingToOrderOfSiblings,
+  sanitizeTextContent,
+} from "write-excel-file/utility";
+
+export type PageFooter = {
+  /** Any text. It is printed on one line and truncated. */
+  readonly text: string;
+  /** Receives the placeholders that the spreadsheet program replaces when it prints. */
+  readonly formatPageNumber: (pageNumber: string, pageCount: string) => string;
+};
+
+/** In inches. The top margin leaves room for punched holes. */
+const PAGE_MARGINS = { left: 0.3, right: 0.3, top: 0.7, bottom: 0.6, header: 0.3, footer: 0.3 };
+
+/** Excel rejects a footer above 255 UTF-16 code units, and a code point can take two. */
+const MAX_FOOTER_CODE_POINT_COUNT = 60;
+
+/** The size code is first, so that a text that starts with a digit cannot extend it. */
+const FOOTER_FONT_CODES = '&8&"Arial,Regular"';
+
+/** Prints each sheet one page wide and repeats its frozen rows on every page. */
+export const printSetupFeature: Feature<FileContent | string> = {
+  files: {
+    transform: {
+      "xl/worksheets/sheet{id}.xml": {
+        transformElementAttributes: (tagName, attributes) => {
+          if (tagName === "pageSetup") {
+            return { ...attributes, fitToWidth: 1, fitToHeight: 0 };
+          }
+          return tagName === "pageMargins" ? PAGE_MARGINS : attributes;
+        },
+        transform: (xml) =>
+          insertElementMarkupAccordingToOrderOfSiblings(
+            xml,
+            "xl/worksheets/sheet{id}.xml",
+            "worksheet",
+            `<sheetPr>${getSelfClosingTagMarkup("pageSetUpPr", { fitToPage: 1 })}</sheetPr>`,
+          ),
+      },
+      "xl/workbook.xml": {
+        transformElementContent: (tagName, content, _index, sheets) =>
+          tagName === "definedNames" ? sheets.map(createPrintTitlesMarkup).join("") : content,
+      },
+    },
+  },
+};
+
+export function createFooterSections(footer: PageFooter): PrintedPageHeaderFooter {
+  const codePoints = Array.from(footer.text.replace(/\s+/g, " "));
+  const ellipsis = codePoints.length > MAX_FOOTER_CODE_POINT_COUNT ? "…" : "";
+  const text = codePoints.slice(0, MAX_FOOTER_CODE_POINT_COUNT).join("") + ellipsis;
+  return {
+    left: FOOTER_FONT_CODES + text.replaceAll("&", "&&"),
+    right: FOOTER_FONT_CODES + footer.formatPageNumber("&P", "&N"),
+  };
+}
+
+function createPrintTitlesMarkup(
+  { sheet = "", stickyRowsCount }: { readonly sheet?: string; readonly stickyRowsCount?: number },
+  sheetIndex: number,
+): string {
+  if (!stickyRowsCount) {
+    return "";
+  }
+  const range = sanitizeTextContent(`'${sheet.replaceAll("'", "''")}'!$1:$${stickyRowsCount}`);
+  return `<definedName name="_xlnm.Print_Titles" localSheetId="${sheetIndex}">${range}</definedName>`;
+}
