@@ -1,5 +1,10 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
+import { groupByEach } from "./collections";
 import type { FarmBook } from "./farm-book";
+import type { FarmProfile } from "./farm-profile";
 import { getSeason, type LocalDate } from "./local-date";
+import type { Crop, MasterDataIndex } from "./master-data";
 import { findMatchingPlotIds } from "./plot-matching";
 import type { HarvestDelivery, RecordInput, SprayRecord } from "./record";
 import { getSnapshotItem, type PlotSnapshot } from "./snapshot";
@@ -19,18 +24,38 @@ export type RestrictedDelivery = {
   readonly restriction: HarvestRestriction;
 };
 
+// `listRecords` returns the same array until a record changes, so a season is indexed once.
+const indexSpraysByPlot = weakMapMemoize((sprays: readonly SprayRecord[]) =>
+  groupByEach(sprays, (spray) => spray.plotIds),
+);
+
+// Date arithmetic dominates a check, and each spray is checked for many plots and deliveries.
+const getWaitingPeriod = weakMapMemoize(
+  (masterData: MasterDataIndex, profile: FarmProfile, crop: Crop, spray: Spray) =>
+    calculateWaitingPeriod(spray, crop, { masterData, profile }),
+);
+
 /** Returns the restrictions on `plot` at `harvestDate`. The one that ends last is first. */
 export function findHarvestRestrictions(
   book: FarmBook,
   plot: PlotSnapshot,
   harvestDate: LocalDate,
 ): HarvestRestriction[] {
-  const plotIds = findMatchingPlotIds(plot, book.masterData);
   const season = getSeason(harvestDate);
   // A waiting period lasts at most one year, so it starts in this season or the previous one.
-  return [...book.listRecords("spray", season), ...book.listRecords("spray", season - 1)]
-    .flatMap((spray) => findSprayRestriction(book, spray, plotIds, harvestDate) ?? [])
-    .sort((first, second) => getEndDate(second).localeCompare(getEndDate(first)));
+  return findPlotRestrictions(book, plot, [season, season - 1], () => harvestDate);
+}
+
+/** Like `findHarvestRestrictions`, but includes the restrictions of sprays dated after `today`. */
+export function findUnexpiredRestrictions(
+  book: FarmBook,
+  plot: PlotSnapshot,
+  today: LocalDate,
+): HarvestRestriction[] {
+  const season = getSeason(today);
+  return findPlotRestrictions(book, plot, [season + 1, season, season - 1], (spray) =>
+    spray.date > today ? spray.date : today,
+  );
 }
 
 /** Returns the recorded deliveries that fall inside the waiting period of `spray`, newest first. */
@@ -50,6 +75,23 @@ export function findRestrictedDeliveries(book: FarmBook, spray: Spray): Restrict
     });
 }
 
+function findPlotRestrictions(
+  book: FarmBook,
+  plot: PlotSnapshot,
+  seasons: readonly number[],
+  getHarvestDate: (spray: Spray) => LocalDate,
+): HarvestRestriction[] {
+  const plotIds = findMatchingPlotIds(plot, book.masterData);
+  const sprays = seasons.flatMap((season) => {
+    const spraysByPlot = indexSpraysByPlot(book.listRecords("spray", season));
+    return [...plotIds].flatMap((plotId) => spraysByPlot.get(plotId) ?? []);
+  });
+  return [...new Set(sprays)]
+    .map((spray) => findSprayRestriction(book, spray, plotIds, getHarvestDate(spray)))
+    .filter((restriction) => restriction !== undefined)
+    .sort((first, second) => getEndDate(second).localeCompare(getEndDate(first)));
+}
+
 function findSprayRestriction(
   book: FarmBook,
   spray: Spray,
@@ -60,7 +102,7 @@ function findSprayRestriction(
   if (sprayedPlot === undefined) {
     return undefined;
   }
-  const period = calculateWaitingPeriod(spray, sprayedPlot.crop, book);
+  const period = getWaitingPeriod(book.masterData, book.profile, sprayedPlot.crop, spray);
   const status = getClearanceStatus(spray.date, period, harvestDate);
   return status === "clear" ? undefined : { status, spray, period };
 }
