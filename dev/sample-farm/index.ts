@@ -1,0 +1,3 @@
+export { generateFarm } from "./generate-farm";
+export { createSampleFarm } from "./linden-farm";
+export { createDeviceSeed, createSampleBook, type SampleFarm } from "./sample-farm";
