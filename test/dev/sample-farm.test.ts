@@ -1,5 +1,6 @@
 import { getSeason } from "@/domain/local-date";
 import { RECORD_TYPES } from "@/domain/record";
+import { listHarvestClearances } from "@/domain/season-report/harvest-clearance";
 import { deviceFileSchema } from "@/exchange/device-file/device-file";
 import {
   createDeviceSeed,
@@ -8,6 +9,7 @@ import {
   generateFarm,
   type SampleFarm,
 } from "@dev/sample-farm";
+import { auditBook } from "@test/support/audit-book";
 
 const DATES = [
   "2027-01-01",
@@ -51,6 +53,18 @@ describe.each(DATES)("createSampleFarm on %s", (today) => {
     );
 
     expect(emptyTypes).toEqual([]);
+  });
+
+  test("has a waiting and a clear plot", () => {
+    const statuses = listHarvestClearances(book, today).map((clearance) => clearance.status);
+
+    expect(new Set(statuses)).toEqual(new Set(["waiting", "clear"]));
+  });
+
+  test("has three audit findings", () => {
+    const kinds = auditBook(book, getSeason(today)).map((finding) => finding.kind);
+
+    expect(kinds).toEqual(["certificateNo", "parcelNo", "stockShortfall"]);
   });
 });
 

@@ -32,6 +32,13 @@ export function groupByPlot<Grouped extends PlotRecord>(
   );
 }
 
+/** Groups by product id, in the order of `records`. */
+export function groupByProduct<Grouped extends ApplicationRecord>(
+  records: readonly Grouped[],
+): Map<string, [Grouped, ...Grouped[]]> {
+  return groupByEach(records, (record) => record.lines.map((line) => line.productId));
+}
+
 /** Returns the plot `primaryPlotId` as `record`, a member of that plot's group, describes it. */
 export function resolvePrimaryPlot(
   record: PlotRecord,
