@@ -6,6 +6,8 @@ export type WorkbookCell = CellObject;
 
 export type CellStyle = Omit<CellObject, "value" | "type" | "formula">;
 
+export type CalendarValue = { readonly date: LocalDate; readonly time?: LocalTime };
+
 /** Excel 2007 shows a longer text as "###" if its cell has the text format. */
 const MAX_TEXT_FORMAT_LENGTH = 255;
 
@@ -31,7 +33,7 @@ export function createNumberCell(value: number | undefined, style?: CellStyle): 
 
 /** `style.format` must be an Excel date format. The cell is independent of the time zone. */
 export function createDateCell(
-  { date, time = "00:00" }: { readonly date: LocalDate; readonly time?: LocalTime },
+  { date, time = "00:00" }: CalendarValue,
   style: CellStyle,
 ): WorkbookCell {
   // write-excel-file converts a Date by its UTC fields.

@@ -1,0 +1,43 @@
+import { lightFormat } from "date-fns/lightFormat";
+
+import type { Language } from "@/domain/language";
+import { parseLocalDate, type LocalDate } from "@/domain/local-date";
+import { getLocalization, type Localization } from "@/i18n/localization";
+
+import type { SeasonExport } from "../season-export";
+
+/** Excel format codes. The spreadsheet program applies the PC's decimal and group separators. */
+export const NUMBER_FORMATS = {
+  integer: "0",
+  oneDecimal: "0.0",
+  amount: "0.000",
+  dose: "0.000#",
+  area: "0.00##",
+  weight: "#,##0.0",
+} as const;
+
+/** The input of every sheet. */
+export type BookContext = SeasonExport &
+  Localization & {
+    /** Excel format codes. */
+    readonly dateFormat: string;
+    readonly dateTimeFormat: string;
+    /** Formats a date inside a text as `dateFormat` formats a date cell. */
+    readonly formatNumericDate: (date: LocalDate) => string;
+  };
+
+const DATE_SEPARATORS: Record<Language, string> = { en: "/", de: ".", it: "/" };
+
+export function createBookContext(seasonExport: SeasonExport): BookContext {
+  const separator = DATE_SEPARATORS[seasonExport.language];
+  // Without the backslash, Excel substitutes the PC's separator.
+  const dateFormat = ["dd", "mm", "yyyy"].join(`\\${separator}`);
+  const datePattern = ["dd", "MM", "yyyy"].join(separator);
+  return {
+    ...seasonExport,
+    ...getLocalization(seasonExport.language),
+    dateFormat,
+    dateTimeFormat: `${dateFormat} hh:mm`,
+    formatNumericDate: (date) => lightFormat(parseLocalDate(date), datePattern),
+  };
+}
