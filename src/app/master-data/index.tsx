@@ -1,0 +1,3 @@
+import { MasterDataScreen } from "@/features/master-data";
+
+export default MasterDataScreen;

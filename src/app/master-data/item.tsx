@@ -1,0 +1,3 @@
+import { EditItemScreen } from "@/features/master-data";
+
+export default EditItemScreen;

@@ -1,0 +1,3 @@
+import { NewItemScreen } from "@/features/master-data";
+
+export default NewItemScreen;

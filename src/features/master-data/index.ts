@@ -1,0 +1,4 @@
+export { EditItemScreen } from "./form/edit-item-screen";
+export { NewItemScreen } from "./form/new-item-screen";
+export { MasterDataScreen } from "./list/master-data-screen";
+export { SetupChecklist } from "./setup-checklist";
