@@ -23,6 +23,8 @@ export const ALLOWED_PRODUCT_KINDS: Readonly<
 
 const positiveNumberSchema = z.number().positive();
 
+export const bbchStageSchema = z.string().regex(/^\d{2}$/);
+
 /** A dose as typed from the label, such as 50 g/hl at threefold concentration. */
 const enteredDoseSchema = z.object({
   value: positiveNumberSchema,
@@ -64,10 +66,7 @@ const spraySchema = applicationSchema.extend({
   target: textSchema,
   waterLPerHa: positiveNumberSchema.optional(),
   weather: textSchema.optional(),
-  bbchStage: z
-    .string()
-    .regex(/^\d{2}$/)
-    .optional(),
+  bbchStage: bbchStageSchema.optional(),
   /** The default is 100. */
   treatedAreaPercent: positiveNumberSchema.max(100).optional(),
 });

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { operatorSchema, plotSchema, productSchema, type MasterDataIndex } from "./master-data";
+import { isEqualContent } from "./revision";
 
 const ITEM_METADATA = { active: true, source: true, revision: true } as const;
 
@@ -19,6 +20,8 @@ export type PlotSnapshot = z.infer<typeof plotSnapshotSchema>;
 export type ProductSnapshot = z.infer<typeof productSnapshotSchema>;
 export type OperatorSnapshot = z.infer<typeof operatorSnapshotSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const EMPTY_SNAPSHOT: Snapshot = { plots: [], products: [], operators: [] };
 
 export type SnapshotReferences = {
   readonly plotIds?: readonly string[];
@@ -52,6 +55,14 @@ export function refreshSnapshot(snapshot: Snapshot, masterData: MasterDataIndex)
   });
 }
 
+/** Returns the names of the items that `refreshSnapshot` would change. */
+export function listChangedItemNames(snapshot: Snapshot, masterData: MasterDataIndex): string[] {
+  const currentItems = listItems(refreshSnapshot(snapshot, masterData));
+  return listItems(snapshot)
+    .filter((item, index) => !isEqualContent(item, currentItems[index]))
+    .map((item) => item.name);
+}
+
 /** The record schema guarantees that a snapshot contains every id that its record references. */
 export function getSnapshotItem<Item extends Identified>(items: readonly Item[], id: string): Item {
   const item = items.find((candidate) => candidate.id === id);
@@ -59,6 +70,10 @@ export function getSnapshotItem<Item extends Identified>(items: readonly Item[],
     throw new Error(`Snapshot has no item with id "${id}"`);
   }
   return item;
+}
+
+function listItems({ plots, products, operators }: Snapshot): { readonly name: string }[] {
+  return [...plots, ...products, ...operators];
 }
 
 function lookUpItems(

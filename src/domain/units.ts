@@ -18,3 +18,13 @@ export function getProductUnit(unit: QuantityUnit): ProductUnit {
 export function convertToProductUnit(quantity: number, unit: QuantityUnit): number {
   return unit === getProductUnit(unit) ? quantity : roundDecimal(quantity / SUBUNITS_PER_UNIT, 9);
 }
+
+/** Converts an amount in kg or l to `unit`. */
+export function convertFromProductUnit(amount: number, unit: QuantityUnit): number {
+  return unit === getProductUnit(unit) ? amount : roundDecimal(amount * SUBUNITS_PER_UNIT, 6);
+}
+
+/** Forms store `isSubunit` instead of a unit, so the unit always fits the selected product. */
+export function getQuantityUnit(productUnit: ProductUnit, isSubunit: boolean): QuantityUnit {
+  return isSubunit ? SUBUNITS[productUnit] : productUnit;
+}

@@ -5,19 +5,21 @@ import type { RecordType } from "@/domain/record";
 /** The field values of a new record's open form. They survive the termination of the process. */
 export type RecordDraft = {
   readonly recordId: string;
-  readonly values: Readonly<Record<string, unknown>>;
+  readonly type: RecordType;
+  /** JSON, because the store freezes objects that the form library goes on to mutate. */
+  readonly valuesJson: string;
 };
 
-const initialState: Partial<Record<RecordType, RecordDraft>> = {};
+const initialState: Record<string, RecordDraft> = {};
 
 export const draftsSlice = createSlice({
   name: "drafts",
   initialState,
   reducers: {
-    draftStored(state, action: PayloadAction<{ type: RecordType; draft: RecordDraft }>) {
-      state[action.payload.type] = action.payload.draft;
+    draftStored(state, action: PayloadAction<RecordDraft>) {
+      state[action.payload.recordId] = action.payload;
     },
-    draftRemoved(state, action: PayloadAction<RecordType>) {
+    draftRemoved(state, action: PayloadAction<string>) {
       delete state[action.payload];
     },
   },

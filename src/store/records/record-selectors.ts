@@ -109,8 +109,9 @@ export function selectSyncState(state: RootState, recordId: string): SyncState |
 
 /** A draft whose record exists was saved just before the process ended, and is ignored. */
 export function selectDraft(state: RootState, type: RecordType): RecordDraft | undefined {
-  const draft = state.drafts[type];
-  return draft && selectLocalEntry(state, draft.recordId) === undefined ? draft : undefined;
+  return Object.values(state.drafts).findLast(
+    (draft) => draft.type === type && selectLocalEntry(state, draft.recordId) === undefined,
+  );
 }
 
 function pickNewest(
