@@ -1,3 +1,3 @@
-import { NotFoundScreen } from "@/features/shell";
+import { WelcomeScreen } from "@/features/onboarding";
 
-export default NotFoundScreen;
+export default WelcomeScreen;

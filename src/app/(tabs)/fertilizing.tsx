@@ -1,3 +1,7 @@
-import { NotFoundScreen } from "@/features/shell";
+import type { ReactElement } from "react";
 
-export default NotFoundScreen;
+import { RecordListScreen } from "@/features/records";
+
+export default function FertilizingTab(): ReactElement {
+  return <RecordListScreen type="fertilization" />;
+}

@@ -1,3 +1,7 @@
-import { NotFoundScreen } from "@/features/shell";
+import type { ReactElement } from "react";
 
-export default NotFoundScreen;
+import { RecordListScreen } from "@/features/records";
+
+export default function HarvestTab(): ReactElement {
+  return <RecordListScreen type="harvestDelivery" />;
+}

@@ -1,3 +1,7 @@
-import { NotFoundScreen } from "@/features/shell";
+import type { ReactElement } from "react";
 
-export default NotFoundScreen;
+import { LastSprayCard, RecordListScreen } from "@/features/records";
+
+export default function SpraysTab(): ReactElement {
+  return <RecordListScreen type="spray" header={<LastSprayCard />} />;
+}

@@ -1,8 +1,11 @@
 import { z } from "zod";
 
-import { parseDecimal } from "@/domain/decimal";
+import { parseDecimal, roundDecimal } from "@/domain/decimal";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import type { Localization } from "@/i18n/localization";
+
+/** A smaller number counts as 0, because derived doses and totals would round to 0. */
+const SIGNIFICANT_DECIMAL_COUNT = 5;
 
 export type NumberRules = {
   /** Inclusive. Without it the number must be greater than 0. */
@@ -84,7 +87,7 @@ function findRuleViolation(
   if (isInteger && !Number.isInteger(value)) {
     return t("validation.notAnInteger");
   }
-  if (minimum === undefined && value <= 0) {
+  if (minimum === undefined && roundDecimal(value, SIGNIFICANT_DECIMAL_COUNT) <= 0) {
     return t("validation.greaterThan", { limit: 0 });
   }
   if (minimum !== undefined && value < minimum) {

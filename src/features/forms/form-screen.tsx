@@ -1,5 +1,6 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 
 import { useLocalization } from "@/i18n/use-localization";
@@ -37,19 +38,17 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
-  const [discardState, setDiscardState] = useState<"editing" | "confirming" | "discarded">(
-    "editing",
-  );
-  const isClosing = isFinished || discardState === "discarded";
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasChanges && !isClosing, () => setDiscardState("confirming"));
+  usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
 
   // An effect, so that navigation starts after the render that disabled the guard.
   useEffect(() => {
-    if (isClosing) {
+    if (isFinished) {
       navigateBack();
     }
-  }, [isClosing]);
+  }, [isFinished]);
 
   useEffect(() => {
     dispatch(formOpened());
@@ -62,7 +61,7 @@ export function FormScreen({
       <FormLayout footer={footer} submitCount={submitCount}>
         {children}
       </FormLayout>
-      {discardState === "confirming" && (
+      {blockedAction && (
         <ConfirmationSheet
           icon={Alert02Icon}
           tone="warning"
@@ -72,9 +71,9 @@ export function FormScreen({
           cancelLabel={t("common.discard.cancel")}
           onConfirm={() => {
             onDiscard?.();
-            setDiscardState("discarded");
+            navigation.dispatch(blockedAction);
           }}
-          onCancel={() => setDiscardState("editing")}
+          onCancel={() => setBlockedAction(undefined)}
         />
       )}
     </Screen>

@@ -1,6 +1,23 @@
 import type { shell as english } from "../en/shell";
 
 export const shell: typeof english = {
+  welcome: {
+    tagline: "Ihr Betriebsheft: in der Anlage geführt, am Schreibtisch gedruckt.",
+    record: {
+      title: "Überall erfassen",
+      message: "Jeder Eintrag wird zuerst auf diesem Handy gespeichert.",
+    },
+    send: {
+      title: "In den Austauschordner senden",
+      message: "Ein Ordner, den Ihr PC laufend abgleicht.",
+    },
+    print: {
+      title: "Am PC drucken",
+      message: "Öffnen Sie dort das Betriebsheft und drucken Sie es.",
+    },
+    connect: "Cloud-Konto verbinden",
+    skip: "Ohne Konto beginnen",
+  },
   tabs: {
     spray: "Spritzungen",
     fertilization: "Düngung",

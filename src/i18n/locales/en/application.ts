@@ -1,1 +1,26 @@
-export const application = {};
+export const application = {
+  plots: "Plots",
+  choosePlots: "Choose plots",
+  products: "Products",
+  operator: "Operator",
+  addProduct: "Add product",
+  addNamedProduct: "Add {{name}}",
+  removeProduct: "Remove {{name}}",
+  dose: "Dose of {{name}}",
+  doseUnit: "Dose as on the label",
+  doseUnitOf: "Unit for {{name}}: {{unit}}",
+  doseBasis: { ha: "{{unit}} per hectare", hl: "{{unit}} per 100 litres of water" },
+  unitName: { kg: "Kilograms", g: "Grams", l: "Litres", ml: "Millilitres" },
+  doseAsOn: "Dose as on {{date}}",
+  useLastDose: "Use {{dose}}, as on {{date}}",
+  total: "Total {{amount}} {{unit}}",
+  repeat: "Repeat",
+  inactiveItems: "Left out, because no longer active",
+  errors: {
+    noPlots: "Choose at least one plot",
+    noProducts: "Add at least one product",
+    noOperator: "Choose an operator",
+    waterRequired: "A dose per hl needs the water volume",
+    doseTooSmall: "This dose is too small. Check its unit.",
+  },
+};

@@ -1,1 +1,4 @@
-export const fertilization = {};
+export const fertilization = {
+  method: "Application type",
+  nitrogen: "Nitrogen",
+};

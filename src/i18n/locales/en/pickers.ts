@@ -1,1 +1,30 @@
-export const pickers = {};
+export const pickers = {
+  recent: "Recently used",
+  others: "Others",
+  plots: {
+    title: "Plots",
+    search: "Search plots or varieties",
+    empty: "There are no plots yet. Add your first one here.",
+    create: "New plot",
+    selectAll: "Select all",
+    selectNone: "Select none",
+    cropFilter: "Crop",
+    use_one: "Use {{count}} plot · {{area}} ha",
+    use_other: "Use {{count}} plots · {{area}} ha",
+    useNone: "Select plots",
+  },
+  products: {
+    title: "Products",
+    search: "Search products",
+    empty: "There is no product to choose for this entry. Add one here.",
+    create: "New product",
+    registrationNo: "Reg. no. {{registrationNo}}",
+  },
+  operators: {
+    title: "Operators",
+    search: "Search operators",
+    empty: "There are no operators yet. Add the first one here.",
+    create: "New operator",
+    certificateNo: "Certificate {{certificateNo}}",
+  },
+};

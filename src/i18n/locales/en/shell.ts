@@ -1,4 +1,15 @@
 export const shell = {
+  welcome: {
+    tagline: "Your record book, written in the orchard and printed at your desk.",
+    record: { title: "Record anywhere", message: "Every entry is saved on this phone first." },
+    send: {
+      title: "Send to your exchange folder",
+      message: "A folder that your PC keeps in sync.",
+    },
+    print: { title: "Print from your PC", message: "Open the record book there and print it." },
+    connect: "Connect file-sync account",
+    skip: "Skip and enter by hand",
+  },
   tabs: {
     spray: "Sprays",
     fertilization: "Fertilizing",

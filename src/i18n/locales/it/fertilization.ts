@@ -1,3 +1,6 @@
 import type { fertilization as english } from "../en/fertilization";
 
-export const fertilization: typeof english = {};
+export const fertilization: typeof english = {
+  method: "Tipo di applicazione",
+  nitrogen: "Azoto",
+};

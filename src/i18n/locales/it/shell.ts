@@ -1,6 +1,20 @@
 import type { shell as english } from "../en/shell";
 
 export const shell: typeof english = {
+  welcome: {
+    tagline: "Il tuo quaderno di campagna, scritto nel frutteto e stampato alla scrivania.",
+    record: {
+      title: "Registra ovunque",
+      message: "Ogni registrazione si salva prima sul telefono.",
+    },
+    send: {
+      title: "Invia alla cartella di scambio",
+      message: "Una cartella che il tuo PC tiene sincronizzata.",
+    },
+    print: { title: "Stampa dal PC", message: "Apri lì il quaderno e stampalo." },
+    connect: "Collega account cloud",
+    skip: "Salta e inserisci a mano",
+  },
   tabs: {
     spray: "Trattamenti",
     fertilization: "Concimazioni",

@@ -1,0 +1,3 @@
+import { SavedRecordScreen } from "@/features/records";
+
+export default SavedRecordScreen;

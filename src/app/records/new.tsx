@@ -1,0 +1,3 @@
+import { NewRecordScreen } from "@/features/records";
+
+export default NewRecordScreen;

@@ -1,0 +1,142 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import { useState, type ReactElement } from "react";
+import { useController, useFormState } from "react-hook-form";
+import { View } from "react-native";
+
+import type { FarmBook } from "@/domain/farm-book";
+import { ALLOWED_PRODUCT_KINDS, type ApplicationRecord, type EnteredDose } from "@/domain/record";
+import { findLastDose, listRecentItemIds } from "@/domain/suggestions";
+import { ProductPicker } from "@/features/pickers";
+import { useLocalization } from "@/i18n/use-localization";
+import { sizes, spacing } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/use-theme";
+import { Card } from "@/ui/card";
+import { Chip, ChipRow } from "@/ui/chip";
+import { Field } from "@/ui/field";
+import { Icon } from "@/ui/icon";
+import { Text } from "@/ui/text";
+import { Touchable } from "@/ui/touchable";
+
+import type { ApplicationPreview, LinePreview } from "./application-preview";
+import { createLineValues, type ApplicationValues, type LineValues } from "./application-values";
+import { ProductLineRow, type LineDescription } from "./product-line-row";
+
+type ProductLinesFieldProps = {
+  readonly type: ApplicationRecord["type"];
+  readonly book: FarmBook;
+  readonly preview: ApplicationPreview;
+  readonly doseBases: readonly EnteredDose["basis"][];
+  readonly describeLine: (line: LinePreview) => LineDescription;
+  /** Called before a dose from an earlier record is filled in. */
+  readonly onDoseSuggested?: (dose: EnteredDose) => void;
+};
+
+export function ProductLinesField({
+  type,
+  book,
+  preview,
+  doseBases,
+  describeLine,
+  onDoseSuggested,
+}: ProductLinesFieldProps): ReactElement {
+  const styles = useStyles();
+  const localization = useLocalization();
+  const { t } = localization;
+  const { field } = useController<ApplicationValues, "lines">({ name: "lines" });
+  const { errors } = useFormState<ApplicationValues>({ name: "lines" });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const selectedIds = field.value.map((line) => line.productId);
+  const suggestedProducts = listRecentItemIds(book, type, "products")
+    .flatMap((id) => book.masterData.products.get(id) ?? [])
+    .filter(
+      ({ id, kind }) => !selectedIds.includes(id) && ALLOWED_PRODUCT_KINDS[type].includes(kind),
+    );
+
+  function upsertLine(changedLine: LineValues): void {
+    const { productId } = changedLine;
+    field.onChange(
+      selectedIds.includes(productId)
+        ? field.value.map((line) => (line.productId === productId ? changedLine : line))
+        : [...field.value, changedLine],
+    );
+  }
+
+  function upsertLineWithLastDose(productId: string): void {
+    const product = book.masterData.products.get(productId);
+    const dose = product && findLastDose(book, type, product, preview.plots)?.dose;
+    if (dose !== undefined) {
+      onDoseSuggested?.(dose);
+    }
+    upsertLine(createLineValues(productId, dose, localization));
+  }
+
+  return (
+    <View>
+      <Field label={t("application.products")} errorMessage={errors.lines?.message}>
+        <Card style={[styles.card, errors.lines?.message !== undefined && styles.invalidCard]}>
+          {preview.lines.map((line, index) => (
+            <ProductLineRow
+              key={line.product.id}
+              line={line}
+              description={describeLine(line)}
+              lastDose={findLastDose(book, type, line.product, preview.plots)}
+              doseBases={doseBases}
+              errorMessage={errors.lines?.[index]?.dose?.message}
+              onChange={upsertLine}
+              onApplyLastDose={() => upsertLineWithLastDose(line.product.id)}
+              onRemove={() =>
+                field.onChange(field.value.filter(({ productId }) => productId !== line.product.id))
+              }
+            />
+          ))}
+          <Touchable
+            feedback="highlight"
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.addButton}
+          >
+            <Icon source={Add01Icon} size="medium" />
+            <Text weight="medium">{t("application.addProduct")}</Text>
+          </Touchable>
+        </Card>
+      </Field>
+      {suggestedProducts.length > 0 && (
+        <ChipRow>
+          {suggestedProducts.map(({ id, name }) => (
+            <Chip
+              key={id}
+              icon={Add01Icon}
+              label={name}
+              accessibilityLabel={t("application.addNamedProduct", { name })}
+              onPress={() => upsertLineWithLastDose(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {isPickerOpen && (
+        <ProductPicker
+          mode="add"
+          recordType={type}
+          selectedIds={selectedIds}
+          onSelect={(productId) => {
+            setIsPickerOpen(false);
+            upsertLineWithLastDose(productId);
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: 0, overflow: "hidden" },
+  invalidCard: { borderColor: colors.error },
+  addButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+}));

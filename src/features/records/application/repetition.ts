@@ -1,0 +1,47 @@
+import { getEnteredDose } from "@/domain/dosing";
+import type { MasterDataIndex } from "@/domain/master-data";
+import type { ApplicationRecord } from "@/domain/record";
+import { getSnapshotItem } from "@/domain/snapshot";
+
+import type { FormContext } from "../form/record-form-definition";
+import { createLineValues, type ApplicationValues } from "./application-values";
+
+/** Copies the plots and lines of `record` into `values`, without items that are now inactive. */
+export function repeatApplication<Values extends ApplicationValues>(
+  values: Values,
+  record: ApplicationRecord,
+  { book, localization }: FormContext,
+): Values {
+  const { plots, products, operators } = book.masterData;
+  const previousOperatorId = operators.get(record.operatorId)?.active ? record.operatorId : "";
+  return {
+    ...values,
+    plotIds: record.plotIds.filter((id) => plots.get(id)?.active),
+    lines: record.lines.flatMap((line) => {
+      const product = products.get(line.productId);
+      if (!product?.active) {
+        return [];
+      }
+      // A dose in kg does not carry over to a product that is now measured in litres.
+      const hasEqualUnit =
+        getSnapshotItem(record.snapshot.products, product.id).unit === product.unit;
+      return createLineValues(
+        product.id,
+        hasEqualUnit ? getEnteredDose(line, product.unit) : undefined,
+        localization,
+      );
+    }),
+    operatorId: values.operatorId || previousOperatorId,
+  };
+}
+
+export function listInactiveItemNames(
+  record: ApplicationRecord,
+  masterData: MasterDataIndex,
+): string[] {
+  return (["plots", "products", "operators"] as const).flatMap((collection) =>
+    record.snapshot[collection]
+      .filter(({ id }) => !masterData[collection].get(id)?.active)
+      .map(({ name }) => name),
+  );
+}

@@ -1,0 +1,74 @@
+import { exceedsMaxDose, findExcessApplications } from "@/domain/label-limits";
+import { listWaitingPeriods } from "@/domain/waiting-period";
+import { joinDetails } from "@/i18n/localization";
+
+import type { ApplicationPreview, LinePreview } from "../application/application-preview";
+import { formatNames } from "../application/application-texts";
+import type { LineDescription } from "../application/product-line-row";
+import type { FormContext } from "../form/record-form-definition";
+
+const MAX_NAMED_PLOT_COUNT = 3;
+
+export function describeSprayLine(
+  line: LinePreview,
+  preview: ApplicationPreview,
+  context: FormContext,
+): LineDescription {
+  return {
+    caption: formatWaitingDays(line, preview, context),
+    notices: listNotices(line, preview, context),
+  };
+}
+
+function formatWaitingDays(
+  { product }: LinePreview,
+  { date, snapshot }: ApplicationPreview,
+  { book, localization: { t } }: FormContext,
+): string {
+  const products = snapshot.products.filter(({ id }) => id === product.id);
+  const periods = listWaitingPeriods({ date, snapshot: { ...snapshot, products } }, book);
+  return periods
+    .map(({ crop, longest, unknownProducts }) => {
+      const textWithoutDays =
+        unknownProducts.length > 0
+          ? t("terms.waitingPeriodUnknown")
+          : t(`terms.productKind.${product.kind}`);
+      return joinDetails(
+        longest ? t("terms.waitingPeriod", { count: longest.waitingDays }) : textWithoutDays,
+        periods.length > 1 && t(`terms.crop.${crop}`),
+      );
+    })
+    .join("\n");
+}
+
+function listNotices(
+  { product, enteredDose, dosePerHa }: LinePreview,
+  preview: ApplicationPreview,
+  { recordId, book, localization }: FormContext,
+): string[] {
+  const { t, formatNumber } = localization;
+  const notices: string[] = [];
+  if (enteredDose !== undefined && dosePerHa === undefined) {
+    notices.push(t("application.errors.waterRequired"));
+  }
+  if (dosePerHa !== undefined && exceedsMaxDose(dosePerHa, product)) {
+    notices.push(
+      t("spray.maxDoseExceeded", {
+        maximum: formatNumber(product.maxDosePerHa ?? 0),
+        unit: product.unit,
+      }),
+    );
+  }
+  const excessPlots = findExcessApplications(book, { ...preview, id: recordId }, product).map(
+    ({ plot }) => plot,
+  );
+  if (excessPlots.length > 0) {
+    notices.push(
+      t("spray.maxApplicationsExceeded", {
+        count: product.maxApplicationCount ?? 0,
+        plots: formatNames(excessPlots, MAX_NAMED_PLOT_COUNT),
+      }),
+    );
+  }
+  return notices;
+}
