@@ -3,8 +3,13 @@ import type { z } from "zod";
 import type { CredentialStorage } from "@/services/app-services";
 import { SyncFolderError } from "@/services/sync-folder";
 
+import { parseJson } from "./parse-json";
+
 /** The limit of one value in secure storage. */
 const MAX_VALUE_BYTE_COUNT = 2048;
+
+/** Keeps a sign-out short on a poor connection. */
+const REVOCATION_TIMEOUT_MS = 5000;
 
 /** The credentials of one provider. Every method rejects with code "unauthorized". */
 export type CredentialStore<Credentials> = {
@@ -27,12 +32,11 @@ export function createCredentialStore<Credentials>(
   return {
     load: async () => {
       const value = await storage.getItem(key).catch(throwStorageError);
-      try {
-        return schema.parse(JSON.parse(value ?? "null"));
-      } catch {
-        // A parse error quotes its input, so it is not attached as the cause.
+      const credentials = parseJson(value ?? "", schema);
+      if (credentials === undefined) {
         throw new SyncFolderError("unauthorized", `Key "${key}" holds no valid credentials`);
       }
+      return credentials;
     },
     save: async (credentials) => {
       const value = JSON.stringify(credentials);
@@ -46,4 +50,17 @@ export function createCredentialStore<Credentials>(
     },
     remove: () => storage.removeItem(key).catch(throwStorageError),
   };
+}
+
+/** Removes the stored credentials, then revokes them at the provider if it is reachable. */
+export async function removeAndRevokeCredentials<Credentials>(
+  store: CredentialStore<Credentials>,
+  revokeCredentials: (credentials: Credentials, signal: AbortSignal) => Promise<unknown>,
+): Promise<void> {
+  const credentials = await store.load().catch(() => undefined);
+  await store.remove();
+  if (credentials !== undefined) {
+    const signal = AbortSignal.timeout(REVOCATION_TIMEOUT_MS);
+    await revokeCredentials(credentials, signal).catch(() => undefined);
+  }
 }

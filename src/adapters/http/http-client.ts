@@ -22,6 +22,16 @@ export type HttpResponse = {
 /** Resolves for every status. Rejects with code "unreachable", "timeout" or "cancelled". */
 export type SendRequest = (request: HttpRequest) => Promise<HttpResponse>;
 
+export function createFormPost(
+  fields: Readonly<Record<string, string>>,
+): Pick<HttpRequest, "method" | "headers" | "body"> {
+  return {
+    method: "POST",
+    headers: { "Content-Type": "application/x-www-form-urlencoded" },
+    body: new URLSearchParams(fields).toString(),
+  };
+}
+
 /** `timeoutMs` covers the request and the complete response body. */
 export async function sendHttpRequest(
   request: HttpRequest,

@@ -1,11 +1,14 @@
+import type { z } from "zod";
+
 import { SyncFolderError, type SyncFolderErrorCode } from "@/services/sync-folder";
 
+import { parseJson } from "../parse-json";
 import type { HttpResponse } from "./http-client";
 
+/** 404 is absent because it denotes a missing file only in response to a WebDAV read. */
 const ERROR_CODES_BY_STATUS: Readonly<Record<number, SyncFolderErrorCode>> = {
   401: "unauthorized",
   403: "forbidden",
-  404: "notFound",
   405: "forbidden",
   408: "timeout",
   413: "quotaExceeded",
@@ -40,6 +43,18 @@ export function createBodyError(response: HttpResponse, expectedBody: string): S
 
 export function decodeBody({ body }: HttpResponse): string {
   return new TextDecoder().decode(body);
+}
+
+/** Throws unless the status is 200 and the body is JSON that matches `schema`. */
+export function parseJsonResponse<Value>(response: HttpResponse, schema: z.ZodType<Value>): Value {
+  if (response.status !== 200) {
+    throw createStatusError(response);
+  }
+  const value = parseJson(decodeBody(response), schema);
+  if (value === undefined) {
+    throw createBodyError(response, "the expected JSON fields");
+  }
+  return value;
 }
 
 /** True if a browser would render the response as a page, which every captive portal needs. */

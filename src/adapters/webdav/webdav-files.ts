@@ -41,6 +41,9 @@ export function createWebDavFileOperations(
 
 async function readFile(client: WebDavClient, filePath: string): Promise<Uint8Array> {
   const response = await client.getFile(filePath);
+  if (response.status === 404) {
+    throw createStatusError(response, "notFound");
+  }
   if (response.status !== 200) {
     throw createStatusError(response);
   }
