@@ -6,14 +6,13 @@ import { getLocalization, type Localization } from "@/i18n/localization";
 
 import type { SeasonExport } from "../season-export";
 
-/** Excel format codes. The spreadsheet program applies the PC's decimal and group separators. */
+/** Excel format codes, which use the PC's separators. "_)" pads by the width of ")". */
 export const NUMBER_FORMATS = {
-  integer: "0",
-  oneDecimal: "0.0",
-  amount: "0.000",
-  dose: "0.000#",
-  area: "0.00##",
-  weight: "#,##0.0",
+  general: "General_)",
+  oneDecimal: "0.0_)",
+  amount: "0.000_)",
+  dose: "0.000#_)",
+  area: "0.00##_)",
 } as const;
 
 /** The input of every sheet. */

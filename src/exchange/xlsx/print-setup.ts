@@ -1,7 +1,6 @@
 import type { PrintedPageHeaderFooter } from "write-excel-file/features";
 import type { Feature, FileContent } from "write-excel-file/universal-single-thread";
 import {
-  getSelfClosingTagMarkup,
   insertElementMarkupAccordingToOrderOfSiblings,
   sanitizeTextContent,
 } from "write-excel-file/utility";
@@ -16,30 +15,32 @@ export type PageFooter = {
 /** In inches. The top margin leaves room for punched holes. */
 const PAGE_MARGINS = { left: 0.3, right: 0.3, top: 0.7, bottom: 0.6, header: 0.3, footer: 0.3 };
 
+/** With 0, which means unlimited, LibreOffice shrinks a sheet by 2% whenever that saves a page. */
+const MAX_PAGE_COUNT = 32767;
+
 /** Excel rejects a footer above 255 UTF-16 code units, and a code point can take two. */
 const MAX_FOOTER_CODE_POINT_COUNT = 60;
 
 /** The size code is first, so that a text that starts with a digit cannot extend it. */
 const FOOTER_FONT_CODES = '&8&"Arial,Regular"';
 
-/** Prints each sheet one page wide and repeats its frozen rows on every page. */
+const PRINT_ELEMENTS = [
+  '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>',
+  '<printOptions horizontalCentered="1"/>',
+];
+
+/** Prints each sheet centered and one page wide, and repeats its frozen rows on every page. */
 export const printSetupFeature: Feature<FileContent | string> = {
   files: {
     transform: {
       "xl/worksheets/sheet{id}.xml": {
         transformElementAttributes: (tagName, attributes) => {
           if (tagName === "pageSetup") {
-            return { ...attributes, fitToWidth: 1, fitToHeight: 0 };
+            return { ...attributes, fitToWidth: 1, fitToHeight: MAX_PAGE_COUNT };
           }
           return tagName === "pageMargins" ? PAGE_MARGINS : attributes;
         },
-        transform: (xml) =>
-          insertElementMarkupAccordingToOrderOfSiblings(
-            xml,
-            "xl/worksheets/sheet{id}.xml",
-            "worksheet",
-            `<sheetPr>${getSelfClosingTagMarkup("pageSetUpPr", { fitToPage: 1 })}</sheetPr>`,
-          ),
+        transform: (xml) => PRINT_ELEMENTS.reduce(insertWorksheetElement, xml),
       },
       "xl/workbook.xml": {
         transformElementContent: (tagName, content, _index, sheets) =>
@@ -57,6 +58,16 @@ export function createFooterSections(footer: PageFooter): PrintedPageHeaderFoote
     left: FOOTER_FONT_CODES + text.replaceAll("&", "&&"),
     right: FOOTER_FONT_CODES + footer.formatPageNumber("&P", "&N"),
   };
+}
+
+/** Excel reports a file as corrupt if its elements are not in schema order. */
+function insertWorksheetElement(xml: string, elementMarkup: string): string {
+  return insertElementMarkupAccordingToOrderOfSiblings(
+    xml,
+    "xl/worksheets/sheet{id}.xml",
+    "worksheet",
+    elementMarkup,
+  );
 }
 
 function createPrintTitlesMarkup(

@@ -15,6 +15,8 @@ export type WorkbookSheet = {
   readonly rows: WorkbookRow[];
   /** The number of leading rows that are frozen on screen and repeated on every printed page. */
   readonly headerRowCount?: number;
+  /** Applies to the screen only. The default is true. */
+  readonly hasGridLines?: boolean;
 };
 
 export type Workbook = {
@@ -32,6 +34,7 @@ export async function writeWorkbook({ sheets, fontSize, footer }: Workbook): Pro
       data: sheet.rows,
       columns: sheet.columnWidths.map((width) => ({ width })),
       stickyRowsCount: sheet.headerRowCount,
+      showGridLines: sheet.hasGridLines,
       orientation: "landscape" as const,
       printedPageFooter: footer && createFooterSections(footer),
     })),

@@ -1,7 +1,8 @@
+import { sumBy } from "@/domain/collections";
 import { createTextCell, type CellStyle, type WorkbookCell } from "@/exchange/xlsx/cells";
 import type { WorkbookRow } from "@/exchange/xlsx/write-workbook";
 
-import { calculateMaxLineCount, calculateRowHeight, PAGE_WIDTH, wrapText } from "./text-metrics";
+import { calculateMaxLineCount, calculateRowHeight, wrapText } from "./text-metrics";
 
 /** Returns one cell for each row that `text` needs: several if it exceeds the maximum row height. */
 export function createParagraphCells(
@@ -22,14 +23,15 @@ export function createParagraphCells(
   return cells;
 }
 
-/** Returns rows in which `text` spans all `columnCount` columns of a page. */
+/** Returns rows in which `text` spans all columns of a sheet. */
 export function createParagraphRows(
   text: string,
-  columnCount: number,
+  columnWidths: readonly number[],
   style: CellStyle = {},
 ): WorkbookRow[] {
-  const cells = createParagraphCells(text, PAGE_WIDTH, { ...style, columnSpan: columnCount });
-  return cells.map((cell) => [cell]);
+  const totalWidth = sumBy(columnWidths, (width) => width);
+  const spanningStyle = { ...style, columnSpan: columnWidths.length };
+  return createParagraphCells(text, totalWidth, spanningStyle).map((cell) => [cell]);
 }
 
 /** `height` is in points. */

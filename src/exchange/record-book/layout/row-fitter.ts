@@ -3,11 +3,13 @@ import type { WorkbookRow } from "@/exchange/xlsx/write-workbook";
 
 import { calculateRowHeight, wrapText } from "./text-metrics";
 
+export type Footnote = { readonly marker: string; readonly text: string };
+
 export type RowFitter = {
   /** Returns `row` with the height that its text needs. An overlong text becomes a footnote. */
   readonly fitRow: (row: WorkbookRow) => WorkbookRow;
   /** Returns the complete texts of the cells that `fitRow` shortened, with their markers. */
-  readonly listFootnotes: () => { marker: string; text: string }[];
+  readonly listFootnotes: () => Footnote[];
 };
 
 type FittedText = { readonly text: string; readonly height: number };
@@ -35,6 +37,7 @@ export function createRowFitter(columnWidths: readonly number[]): RowFitter {
   }
 
   function fitRow(row: WorkbookRow): WorkbookRow {
+    let rowHeight = 0;
     return columnWidths.map((columnWidth, index) => {
       const cell = row[index];
       if (typeof cell?.value !== "string" || cell.textRotation !== undefined) {
@@ -43,7 +46,11 @@ export function createRowFitter(columnWidths: readonly number[]): RowFitter {
       const cacheKey = `${index}:${cell.fontWeight}:${cell.value}`;
       const fitted = cachedTexts.get(cacheKey) ?? fitText(cell.value, columnWidth, cell);
       cachedTexts.set(cacheKey, fitted);
-      return createTextCell(fitted.text, { ...cell, height: fitted.height });
+      if (fitted.text === cell.value && fitted.height <= rowHeight) {
+        return cell;
+      }
+      rowHeight = Math.max(rowHeight, fitted.height);
+      return createTextCell(fitted.text, { ...cell, height: rowHeight });
     });
   }
 

@@ -1,9 +1,10 @@
-import type { WorkbookSheet } from "@/exchange/xlsx/write-workbook";
+import { createTextCell } from "@/exchange/xlsx/cells";
+import type { WorkbookRow, WorkbookSheet } from "@/exchange/xlsx/write-workbook";
 
 import type { BookContext } from "../book-context";
 import { calculateColumnWidths } from "./column-widths";
 import { createParagraphRows, createSpacerRow } from "./paragraph";
-import { createRowFitter } from "./row-fitter";
+import { createRowFitter, type Footnote } from "./row-fitter";
 import type { Table } from "./table";
 
 type TableSheetContent = {
@@ -18,12 +19,11 @@ export function createTableSheet(
   { name, legend, table }: TableSheetContent,
 ): WorkbookSheet {
   const columnWidths = calculateColumnWidths(table);
-  const columnCount = columnWidths.length;
   const { fitRow, listFootnotes } = createRowFitter(columnWidths);
 
   const headerRows = [
-    ...createParagraphRows(`${name} ${season}`, columnCount, { fontSize: 14, fontWeight: "bold" }),
-    ...createParagraphRows(legend, columnCount),
+    ...createParagraphRows(`${name} ${season}`, columnWidths, { fontSize: 14, fontWeight: "bold" }),
+    ...createParagraphRows(legend, columnWidths),
     fitRow(table.headerRow),
   ];
   const bodyRows =
@@ -31,15 +31,11 @@ export function createTableSheet(
       ? table.bodyRows.map(fitRow)
       : [
           createSpacerRow(10),
-          ...createParagraphRows(t("recordBook.empty"), columnCount, { fontSize: 10 }),
+          ...createParagraphRows(t("recordBook.empty"), columnWidths, { fontSize: 10 }),
         ];
-  const footnoteRows = listFootnotes().flatMap(({ marker, text }) => [
-    createSpacerRow(10),
-    ...createParagraphRows(t("recordBook.footnote", { marker }), columnCount, {
-      fontWeight: "bold",
-    }),
-    ...createParagraphRows(text, columnCount),
-  ]);
+  const footnoteRows = listFootnotes().flatMap((footnote) =>
+    createFootnoteRows(footnote, columnWidths),
+  );
 
   return {
     name,
@@ -47,4 +43,18 @@ export function createTableSheet(
     rows: [...headerRows, ...bodyRows, ...footnoteRows],
     headerRowCount: headerRows.length,
   };
+}
+
+/** The marker shares a row with its text, so that no page break separates them. */
+function createFootnoteRows(
+  { marker, text }: Footnote,
+  columnWidths: readonly number[],
+): WorkbookRow[] {
+  const markerCell = createTextCell(marker, {
+    fontWeight: "bold",
+    align: "center",
+    alignVertical: "top",
+  });
+  const textRows = createParagraphRows(text, columnWidths.slice(1));
+  return [createSpacerRow(10), ...textRows.map((row) => [markerCell, ...row])];
 }

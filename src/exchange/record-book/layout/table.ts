@@ -12,10 +12,12 @@ import type { WorkbookRow } from "@/exchange/xlsx/write-workbook";
 export type CellValue = string | number | CalendarValue | undefined;
 
 export type ColumnLayout = {
-  /** The minimum width of a column with a `format`, or the relative width of a text column. */
+  /** The relative width of a text column, or the minimum width of any other. */
   readonly width: number;
   /** The Excel format of the column's numbers or dates. Absent in a text column. */
   readonly format?: string;
+  /** For dates and short codes. By default, text is left-aligned and numbers are right-aligned. */
+  readonly isCentered?: boolean;
 };
 
 export type TableColumn<Row> = ColumnLayout & {
@@ -32,35 +34,49 @@ export type Table = {
   readonly bodyRows: readonly WorkbookRow[];
 };
 
+type TableOptions<Row> = {
+  /** A black rule separates adjacent rows with different keys. */
+  readonly getGroupKey?: (row: Row) => string;
+  /** The Excel indent level of left-aligned columns. The default is 1. */
+  readonly textIndent?: number;
+};
+
+const GRID_COLOR = "#BFBFBF";
+
+/** There is no top border, because it would compete with the bottom border of the previous row. */
 const BODY_STYLE: CellStyle = {
   alignVertical: "center",
   wrap: true,
-  borderStyle: "thin",
-  borderColor: "#BFBFBF",
+  leftBorderStyle: "thin",
+  leftBorderColor: GRID_COLOR,
+  rightBorderStyle: "thin",
+  rightBorderColor: GRID_COLOR,
+  bottomBorderStyle: "thin",
+  bottomBorderColor: GRID_COLOR,
 };
-const GROUP_START_STYLE: CellStyle = { topBorderStyle: "thin", topBorderColor: "#000000" };
-const GROUP_END_STYLE: CellStyle = { bottomBorderStyle: "thin", bottomBorderColor: "#000000" };
-const VERTICAL_HEADER_HEIGHT_POINTS = 45;
+const VERTICAL_HEADER_STYLE: CellStyle = { align: "center", textRotation: 90, height: 48 };
 const GAP_COLUMN: ColumnLayout = { width: 4 };
 
-/** A black rule separates adjacent rows whose `getGroupKey` differs. */
 export function createTable<Row>(
   columns: readonly TableColumn<Row>[],
   rows: readonly Row[],
-  getGroupKey: (row: Row) => string = () => "",
+  { getGroupKey = () => "", textIndent = 1 }: TableOptions<Row> = {},
 ): Table {
   const groupKeys = rows.map(getGroupKey);
+  const styledColumns = columns.map((column) => {
+    const style = { ...BODY_STYLE, format: column.format, ...getAlignment(column, textIndent) };
+    return { ...column, style, groupEndStyle: { ...style, bottomBorderColor: "#000000" } };
+  });
   return {
     columns,
-    headerRow: columns.map(createHeaderCell),
+    headerRow: columns.map((column) => createHeaderCell(column, textIndent)),
     bodyRows: rows.map((row, index) => {
-      // Both cells at an edge declare it, because programs differ in which one they draw.
-      const rowStyle = {
-        ...BODY_STYLE,
-        ...(groupKeys[index] !== groupKeys[index - 1] && GROUP_START_STYLE),
-        ...(groupKeys[index] !== groupKeys[index + 1] && GROUP_END_STYLE),
-      };
-      return columns.map((column) => createBodyCell(column, row, rowStyle));
+      const isGroupEnd = groupKeys[index] !== groupKeys[index + 1];
+      return styledColumns.map((column) => {
+        const style = isGroupEnd ? column.groupEndStyle : column.style;
+        const cell = createBodyCell(column.getValue(row), style);
+        return column.isEmphasized?.(row) ? { ...cell, fontWeight: "bold" } : cell;
+      });
     }),
   };
 }
@@ -80,25 +96,19 @@ export function joinTables(left: Table, right: Table): Table {
   };
 }
 
-function createHeaderCell<Row>(column: TableColumn<Row>): WorkbookCell {
-  const orientation: CellStyle = column.hasVerticalHeader
-    ? { align: "center", textRotation: 90, height: VERTICAL_HEADER_HEIGHT_POINTS }
-    : { align: getAlignment(column) };
-  return createTextCell(column.header, { ...HEADER_STYLE, ...orientation });
+export function isTextColumn({ format, isCentered }: ColumnLayout): boolean {
+  return format === undefined && !isCentered;
 }
 
-function createBodyCell<Row>(
-  column: TableColumn<Row>,
-  row: Row,
-  rowStyle: CellStyle,
-): WorkbookCell {
-  const value = column.getValue(row);
-  const style: CellStyle = {
-    ...rowStyle,
-    format: column.format,
-    align: getAlignment(column),
-    fontWeight: column.isEmphasized?.(row) ? "bold" : undefined,
-  };
+function createHeaderCell<Row>(column: TableColumn<Row>, textIndent: number): WorkbookCell {
+  const horizontalStyle: CellStyle = isTextColumn(column)
+    ? getAlignment(column, textIndent)
+    : { align: "center" };
+  const style = column.hasVerticalHeader ? VERTICAL_HEADER_STYLE : horizontalStyle;
+  return createTextCell(column.header, { ...HEADER_STYLE, ...style });
+}
+
+function createBodyCell(value: CellValue, style: CellStyle): WorkbookCell {
   switch (typeof value) {
     case "number":
       return createNumberCell(value, style);
@@ -109,6 +119,9 @@ function createBodyCell<Row>(
   }
 }
 
-function getAlignment(column: ColumnLayout): CellStyle["align"] {
-  return column.format === undefined ? "left" : "right";
+function getAlignment(column: ColumnLayout, textIndent: number): CellStyle {
+  if (isTextColumn(column)) {
+    return { align: "left", indent: textIndent };
+  }
+  return { align: column.isCentered ? "center" : "right" };
 }

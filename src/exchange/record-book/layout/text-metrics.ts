@@ -14,11 +14,16 @@ export const PAGE_WIDTH = 176;
 /** The left and right padding of a cell together, in column width units. */
 export const CELL_PADDING_WIDTH = 0.9;
 
+/** One indent level is three spaces. */
+const INDENT_WIDTH = 1.5;
+
 const DIGIT_WIDTH_EM = 0.556;
 const BOLD_WIDTH_FACTOR = 1.12;
-const LINE_HEIGHT_EM = 1.32;
-const ROW_PADDING_POINTS = 3;
-const MAX_ROW_HEIGHT_POINTS = 409;
+const LINE_HEIGHT_EM = 1.3;
+const ROW_PADDING_POINTS = 5;
+
+/** A row cannot continue on the next page, so it must fit below the repeated header. */
+const MAX_ROW_HEIGHT_POINTS = 360;
 
 /** Upper bounds of Arial's advance widths. */
 const CHARACTERS_BY_WIDTH_EM: readonly (readonly [number, string])[] = [
@@ -47,7 +52,8 @@ const TOKEN_PATTERN = /\n|[^ \n]+ *| +/g;
 export function wrapText(text: string, columnWidth: number, style: CellStyle): string[] {
   const fontScale =
     (getFontSize(style) / BODY_FONT_SIZE) * (style.fontWeight === "bold" ? BOLD_WIDTH_FACTOR : 1);
-  const maxWidthEm = ((columnWidth - CELL_PADDING_WIDTH) * DIGIT_WIDTH_EM) / fontScale;
+  const textWidth = columnWidth - CELL_PADDING_WIDTH - (style.indent ?? 0) * INDENT_WIDTH;
+  const maxWidthEm = (textWidth * DIGIT_WIDTH_EM) / fontScale;
   const lines: string[] = [];
   let line = "";
   let lineWidthEm = 0;
@@ -89,7 +95,7 @@ export function calculateRowHeight(lineCount: number, style: CellStyle): number 
   return Math.round(lineCount * getFontSize(style) * LINE_HEIGHT_EM) + ROW_PADDING_POINTS;
 }
 
-/** Returns how many lines fit into the tallest row that Excel accepts. */
+/** Returns how many lines fit into a row of maximum height. */
 export function calculateMaxLineCount(style: CellStyle): number {
   return Math.floor(
     (MAX_ROW_HEIGHT_POINTS - ROW_PADDING_POINTS) / (getFontSize(style) * LINE_HEIGHT_EM),

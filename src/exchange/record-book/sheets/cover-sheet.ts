@@ -11,13 +11,15 @@ import { joinDetails } from "@/i18n/localization";
 
 import type { BookContext } from "../book-context";
 import { createParagraphCells, createParagraphRows, createSpacerRow } from "../layout/paragraph";
-import { PAGE_WIDTH } from "../layout/text-metrics";
 
-const LABEL_WIDTH = 50;
-const VALUE_WIDTH = PAGE_WIDTH - LABEL_WIDTH;
-const COLUMN_COUNT = 2;
+const LABEL_WIDTH = 44;
+const GAP_WIDTH = 6;
+const VALUE_WIDTH = 96;
+const COLUMN_WIDTHS = [LABEL_WIDTH, GAP_WIDTH, VALUE_WIDTH];
 
+const TITLE_STYLE: CellStyle = { fontSize: 32, fontWeight: "bold" };
 const TEXT_STYLE: CellStyle = { fontSize: 10, align: "left", alignVertical: "top" };
+const BOLD_TEXT_STYLE: CellStyle = { ...TEXT_STYLE, fontWeight: "bold" };
 const HEADING_STYLE: CellStyle = { fontSize: 11, fontWeight: "bold", bottomBorderStyle: "thin" };
 const SIGNATURE_STYLE: CellStyle = { ...TEXT_STYLE, topBorderStyle: "thin", height: 16 };
 
@@ -25,19 +27,18 @@ export function createCoverSheet(context: BookContext): WorkbookSheet {
   const { season, t } = context;
   return {
     name: t("recordBook.cover.name"),
-    columnWidths: [LABEL_WIDTH, VALUE_WIDTH],
+    columnWidths: COLUMN_WIDTHS,
+    hasGridLines: false,
     rows: [
-      ...createParagraphRows(t("recordBook.title", { season }), COLUMN_COUNT, {
-        fontSize: 28,
-        fontWeight: "bold",
-      }),
-      ...createParagraphRows(t("recordBook.cover.subtitle"), COLUMN_COUNT, { fontSize: 12 }),
+      ...createParagraphRows(t("recordBook.title", { season }), COLUMN_WIDTHS, TITLE_STYLE),
+      ...createParagraphRows(t("recordBook.cover.subtitle"), COLUMN_WIDTHS, { fontSize: 12 }),
       ...createFarmSection(context),
       ...createContentSection(context),
       ...createDeviceSection(context),
-      createSpacerRow(60),
+      createSpacerRow(45),
       [
         createTextCell(t("recordBook.cover.placeAndDate"), SIGNATURE_STYLE),
+        undefined,
         createTextCell(t("recordBook.cover.signature"), SIGNATURE_STYLE),
       ],
     ],
@@ -47,7 +48,10 @@ export function createCoverSheet(context: BookContext): WorkbookSheet {
 function createFarmSection({ book: { profile }, t }: BookContext): WorkbookRow[] {
   return [
     ...createHeadingRows(t("recordBook.cover.farm")),
-    ...createTextFieldRows(t("recordBook.cover.farmName"), profile.name),
+    ...createFieldRows(
+      t("recordBook.cover.farmName"),
+      createParagraphCells(profile.name, VALUE_WIDTH, BOLD_TEXT_STYLE),
+    ),
     ...createTextFieldRows(t("recordBook.cover.farmNo"), profile.farmNo),
     ...createTextFieldRows(t("recordBook.cover.address"), profile.address),
   ];
@@ -81,18 +85,19 @@ function createDeviceSection(context: BookContext): WorkbookRow[] {
         : createFieldRows(deviceLabel, [createInstantCell(new Date(lastSendAt), context)]),
     ),
     ...unreadableFileNames.flatMap((fileName) =>
-      createParagraphRows(t("recordBook.cover.unreadableFile", { fileName }), COLUMN_COUNT, {
-        ...TEXT_STYLE,
-        fontWeight: "bold",
-      }),
+      createParagraphRows(
+        t("recordBook.cover.unreadableFile", { fileName }),
+        COLUMN_WIDTHS,
+        BOLD_TEXT_STYLE,
+      ),
     ),
   ];
 }
 
 function createHeadingRows(heading: string): WorkbookRow[] {
   return [
-    createSpacerRow(18),
-    ...createParagraphRows(heading, COLUMN_COUNT, HEADING_STYLE),
+    createSpacerRow(12),
+    ...createParagraphRows(heading, COLUMN_WIDTHS, HEADING_STYLE),
     createSpacerRow(5),
   ];
 }
@@ -104,7 +109,11 @@ function createTextFieldRows(label: string, text: string): WorkbookRow[] {
 function createFieldRows(label: string, valueCells: readonly WorkbookCell[]): WorkbookRow[] {
   const labelCells = createParagraphCells(label, LABEL_WIDTH, TEXT_STYLE);
   const rowCount = Math.max(labelCells.length, valueCells.length);
-  return Array.from({ length: rowCount }, (_, index) => [labelCells[index], valueCells[index]]);
+  return Array.from({ length: rowCount }, (_, index) => [
+    labelCells[index],
+    undefined,
+    valueCells[index],
+  ]);
 }
 
 /** The cell shows `instant` in the time zone of the device that writes the book. */

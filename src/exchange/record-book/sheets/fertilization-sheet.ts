@@ -20,7 +20,7 @@ export function createFertilizationSheet(context: BookContext): WorkbookSheet {
   return createTableSheet(context, {
     name: t("recordBook.fertilizations.name"),
     legend: t("recordBook.fertilizations.legend"),
-    table: createTable(createColumns(context), rows, (row) => row.record.id),
+    table: createTable(createColumns(context), rows, { getGroupKey: (row) => row.record.id }),
   });
 }
 
@@ -32,7 +32,7 @@ function createColumns(context: BookContext): TableColumn<FertilizationRow>[] {
     createAreaColumn(context),
     {
       header: t("recordBook.column.method"),
-      width: 13,
+      width: 14,
       getValue: (row) => t(`terms.fertilizationMethod.${row.record.method}`),
     },
     { header: t("recordBook.column.product"), width: 21, getValue: (row) => row.line.product.name },

@@ -21,18 +21,18 @@ function createColumns(context: BookContext): TableColumn<DeliveryRow>[] {
   return [
     createDateColumn(context),
     ...createPlotColumns(context),
-    { header: t("recordBook.column.noteNo"), width: 13, getValue: (row) => row.record.noteNo },
+    { header: t("recordBook.column.noteNo"), width: 13.5, getValue: (row) => row.record.noteNo },
     { header: t("recordBook.column.receiver"), width: 21, getValue: (row) => row.record.receiver },
     {
       header: t("recordBook.column.quantityKg"),
       width: 9,
-      format: NUMBER_FORMATS.weight,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => row.record.quantityKg,
     },
     {
       header: t("recordBook.column.containers"),
-      width: 8.5,
-      format: NUMBER_FORMATS.integer,
+      width: 11,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => row.record.containers,
     },
     { header: t("recordBook.column.quality"), width: 9.5, getValue: (row) => row.record.quality },

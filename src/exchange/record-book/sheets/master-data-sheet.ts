@@ -42,7 +42,7 @@ function createPlotDetailColumns(context: BookContext): TableColumn<PlotTotals>[
     {
       header: t("recordBook.column.plantingYear"),
       width: 13,
-      format: NUMBER_FORMATS.integer,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => getPlantingYear(row.plot.id, context),
     },
   ];

@@ -32,7 +32,7 @@ function createColumns(context: BookContext): TableColumn<PlotTotals>[] {
     {
       header: t("recordBook.column.sprayCount"),
       width: 12,
-      format: NUMBER_FORMATS.integer,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => row.sprayCount,
     },
     {
@@ -44,7 +44,7 @@ function createColumns(context: BookContext): TableColumn<PlotTotals>[] {
     {
       header: t("recordBook.column.harvestKg"),
       width: 11,
-      format: NUMBER_FORMATS.weight,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => row.harvestKg,
     },
     {
@@ -68,7 +68,7 @@ function createColumns(context: BookContext): TableColumn<PlotTotals>[] {
     {
       header: t("recordBook.column.recordedSeasonCount"),
       width: 13,
-      format: NUMBER_FORMATS.integer,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => row.copperPeriod.recordedSeasonCount,
     },
     {

@@ -41,7 +41,12 @@ function createColumns(context: BookContext): TableColumn<PurchaseRow>[] {
       format: NUMBER_FORMATS.amount,
       getValue: (row) => row.record.quantity,
     },
-    { header: t("recordBook.column.unit"), width: 8, getValue: (row) => row.record.unit },
+    {
+      header: t("recordBook.column.unit"),
+      isCentered: true,
+      width: 8,
+      getValue: (row) => row.record.unit,
+    },
     { header: t("recordBook.column.supplier"), width: 26, getValue: (row) => row.record.supplier },
     {
       header: t("recordBook.column.documentNo"),

@@ -11,7 +11,8 @@ type PlotRow = { readonly plot: PlotSnapshot };
 export function createDateColumn({ dateFormat, t }: BookContext): TableColumn<RecordRow> {
   return {
     header: t("recordBook.column.date"),
-    width: 10.4,
+    isCentered: true,
+    width: 11,
     format: dateFormat,
     getValue: ({ record: { date } }) => ({ date }),
   };
@@ -20,9 +21,9 @@ export function createDateColumn({ dateFormat, t }: BookContext): TableColumn<Re
 export function createPlotColumns({ formatCrop, t }: BookContext): TableColumn<PlotRow>[] {
   return [
     { header: t("recordBook.column.plot"), width: 17, getValue: (row) => row.plot.name },
-    { header: t("recordBook.column.parcelNo"), width: 10, getValue: (row) => row.plot.parcelNo },
+    { header: t("recordBook.column.parcelNo"), width: 10.8, getValue: (row) => row.plot.parcelNo },
     { header: t("recordBook.column.crop"), width: 12, getValue: (row) => formatCrop(row.plot) },
-    { header: t("recordBook.column.variety"), width: 16, getValue: (row) => row.plot.variety },
+    { header: t("recordBook.column.variety"), width: 16.5, getValue: (row) => row.plot.variety },
   ];
 }
 
@@ -57,6 +58,7 @@ export function createDoseColumns(context: BookContext): TableColumn<Application
     },
     {
       header: t("recordBook.column.unit"),
+      isCentered: true,
       hasVerticalHeader: true,
       width: 3.4,
       getValue: ({ line }) => line.product.unit,

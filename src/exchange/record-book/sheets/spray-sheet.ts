@@ -15,7 +15,10 @@ export function createSpraySheet(context: BookContext): WorkbookSheet {
   return createTableSheet(context, {
     name: t("recordBook.sprays.name"),
     legend: formatLegend(rows, context),
-    table: createTable(createColumns(context), rows, (row) => row.record.id),
+    table: createTable(createColumns(context), rows, {
+      getGroupKey: (row) => row.record.id,
+      textIndent: 0,
+    }),
   });
 }
 
@@ -24,6 +27,7 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
   return [
     {
       header: t("recordBook.column.dateAndTime"),
+      isCentered: true,
       width: 15.4,
       format: dateTimeFormat,
       getValue: ({ record: { date, time } }) => ({ date, time }),
@@ -41,11 +45,13 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
     },
     {
       header: t("recordBook.column.eppoCode"),
-      width: 7.8,
+      isCentered: true,
+      width: 7.5,
       getValue: (row) => getPlotSpecies(row.plot),
     },
     {
       header: t("recordBook.column.bbchStage"),
+      isCentered: true,
       hasVerticalHeader: true,
       width: 3.4,
       getValue: (row) => row.record.bbchStage,
@@ -53,8 +59,8 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
     {
       header: t("recordBook.column.treatedAreaPercent"),
       hasVerticalHeader: true,
-      width: 4.8,
-      format: NUMBER_FORMATS.integer,
+      width: 5.2,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => getTreatedAreaPercent(row.record),
     },
     {
@@ -66,7 +72,7 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
     },
     {
       header: t("recordBook.column.product"),
-      width: 14.5,
+      width: 14,
       getValue: (row) => row.line.product.name,
     },
     {
@@ -84,21 +90,23 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
       header: t("recordBook.column.water"),
       hasVerticalHeader: true,
       width: 5.2,
-      format: NUMBER_FORMATS.integer,
+      format: NUMBER_FORMATS.general,
       getValue: (row) => row.record.waterLPerHa,
     },
-    { header: t("recordBook.column.target"), width: 11.8, getValue: (row) => row.record.target },
+    { header: t("recordBook.column.target"), width: 12.2, getValue: (row) => row.record.target },
     { header: t("recordBook.column.operator"), width: 10.4, getValue: (row) => row.operator.name },
     { header: t("recordBook.column.weather"), width: 9.5, getValue: (row) => row.record.weather },
     {
       header: t("recordBook.column.waitingDays"),
+      isCentered: true,
       width: 9.4,
-      format: NUMBER_FORMATS.integer,
+      format: NUMBER_FORMATS.general,
       getValue: ({ waitingDays }) =>
         typeof waitingDays === "number" ? waitingDays : t(`recordBook.waiting.${waitingDays}`),
     },
     {
       header: t("recordBook.column.earliestHarvest"),
+      isCentered: true,
       width: 10.4,
       format: dateFormat,
       getValue: (row) => getEarliestHarvestValue(row.period, context),

@@ -35,7 +35,12 @@ function createColumns({ t }: BookContext): TableColumn<StockBalance>[] {
       format: NUMBER_FORMATS.amount,
       getValue: (row: StockBalance) => row[field],
     })),
-    { header: t("recordBook.column.unit"), width: 8, getValue: (row) => row.product.unit },
+    {
+      header: t("recordBook.column.unit"),
+      isCentered: true,
+      width: 8,
+      getValue: (row) => row.product.unit,
+    },
     {
       header: t("recordBook.column.remark"),
       width: 36,

@@ -4,7 +4,6 @@ export const recordBook: typeof english = {
   title: "Betriebsheft {{season}}",
   page: "Seite {{pageNumber}} von {{pageCount}}",
   empty: "Keine Einträge in dieser Saison.",
-  footnote: "{{marker}} Vollständiger Text",
   cover: {
     name: "Deckblatt",
     subtitle: "Pflanzenschutz, Düngung, Ernte und Einkäufe",
@@ -43,7 +42,7 @@ export const recordBook: typeof english = {
     name: "Ernte",
     legend:
       "Eine Zeile je Lieferschein. Jede Lieferung ist mit allen eingetragenen Spritzungen ihrer Anlage abgeglichen.",
-    clear: "Eingehalten",
+    clear: "Erntefrei",
     waiting:
       "Innerhalb der Wartezeit: {{product}} gespritzt am {{sprayDate}}, keine Ernte vor {{harvestDate}}",
     unknown: "Wartezeit unbekannt: {{product}} gespritzt am {{sprayDate}}",
@@ -88,7 +87,7 @@ export const recordBook: typeof english = {
     registrationNo: "Zul.-Nr.",
     activeIngredient: "Wirkstoff",
     enteredDose: "Dosis wie erfasst",
-    dosePerHa: "Dosis je ha",
+    dosePerHa: "Dosis\nje ha",
     amount: "Menge gesamt",
     unit: "Einheit",
     water: "Wasser\nl/ha",

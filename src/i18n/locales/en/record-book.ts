@@ -2,7 +2,6 @@ export const recordBook = {
   title: "Record book {{season}}",
   page: "Page {{pageNumber}} of {{pageCount}}",
   empty: "No entries for this season.",
-  footnote: "{{marker}} Full text",
   cover: {
     name: "Cover",
     subtitle: "Plant protection, fertilizing, harvest and purchases",
@@ -41,7 +40,7 @@ export const recordBook = {
     name: "Harvest",
     legend:
       "One row per delivery note. Each delivery is checked against all recorded sprays on its plot.",
-    clear: "Observed",
+    clear: "Clear to harvest",
     waiting:
       "Inside the waiting period: {{product}} sprayed {{sprayDate}}, no harvest before {{harvestDate}}",
     unknown: "Waiting period unknown: {{product}} sprayed {{sprayDate}}",
@@ -86,7 +85,7 @@ export const recordBook = {
     registrationNo: "Reg. no.",
     activeIngredient: "Active ingredient",
     enteredDose: "Dose as entered",
-    dosePerHa: "Dose per ha",
+    dosePerHa: "Dose\nper ha",
     amount: "Amount used",
     unit: "Unit",
     water: "Water\nl/ha",
@@ -102,7 +101,7 @@ export const recordBook = {
     noteNo: "Delivery note",
     receiver: "Receiver",
     quantityKg: "Gross\nkg",
-    containers: "Con-\ntainers",
+    containers: "Containers",
     quality: "Quality",
     brix: "°Brix",
     remark: "Note",

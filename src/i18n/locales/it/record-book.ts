@@ -4,7 +4,6 @@ export const recordBook: typeof english = {
   title: "Quaderno di campagna {{season}}",
   page: "Pagina {{pageNumber}} di {{pageCount}}",
   empty: "Nessuna registrazione in questa annata.",
-  footnote: "{{marker}} Testo completo",
   cover: {
     name: "Copertina",
     subtitle: "Difesa fitosanitaria, concimazione, raccolta e acquisti",
@@ -43,7 +42,7 @@ export const recordBook: typeof english = {
     name: "Raccolta",
     legend:
       "Una riga per bolla. Ogni conferimento è confrontato con tutti i trattamenti registrati sul suo appezzamento.",
-    clear: "Rispettato",
+    clear: "Raccoglibile",
     waiting:
       "Carenza non trascorsa: {{product}}, trattamento del {{sprayDate}}, raccolta non prima del {{harvestDate}}",
     unknown: "Carenza sconosciuta: {{product}}, trattamento del {{sprayDate}}",
@@ -88,7 +87,7 @@ export const recordBook: typeof english = {
     registrationNo: "N. reg.",
     activeIngredient: "Sostanza attiva",
     enteredDose: "Dose inserita",
-    dosePerHa: "Dose per ha",
+    dosePerHa: "Dose\nper ha",
     amount: "Q.tà usata",
     unit: "Unità",
     water: "Acqua\nl/ha",
