@@ -1,11 +1,11 @@
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
-import { polyfillTextInputState } from "./browser/text-input-state";
+import { installReactNativePolyfills } from "./browser/react-native-polyfills";
 import { DevApp } from "./dev-app";
 
 if (Platform.OS === "web") {
-  polyfillTextInputState();
+  installReactNativePolyfills();
 }
 
 registerRootComponent(DevApp);
