@@ -7,6 +7,7 @@ import { sessionSlice } from "./session-slice";
 import { profileSlice } from "./settings/profile-slice";
 import { settingsSlice } from "./settings/settings-slice";
 import { otherDevicesSlice } from "./sync/other-devices-slice";
+import { sendStatusSlice } from "./sync/send-status-slice";
 import { syncSlice } from "./sync/sync-slice";
 
 const persistedReducers = {
@@ -19,7 +20,11 @@ const persistedReducers = {
   drafts: draftsSlice.reducer,
 };
 
-const combinedReducer = combineReducers({ ...persistedReducers, session: sessionSlice.reducer });
+const combinedReducer = combineReducers({
+  ...persistedReducers,
+  session: sessionSlice.reducer,
+  sendStatus: sendStatusSlice.reducer,
+});
 
 export const PERSISTED_SLICE_NAMES = Object.keys(persistedReducers);
 

@@ -18,8 +18,10 @@ export const deviceFileSchema = z.object({
   renamedTo: requiredTextSchema.optional(),
   profile: farmProfileSchema,
   masterData: masterDataSchema,
-  records: z.record(z.string(), recordSchema),
-  tombstones: z.record(z.string(), tombstoneSchema),
+  records: z.record(z.string(), recordSchema).refine(isKeyedById, "each key must equal its id"),
+  tombstones: z
+    .record(z.string(), tombstoneSchema)
+    .refine(isKeyedById, "each key must equal its id"),
 });
 
 export type DeviceFile = z.infer<typeof deviceFileSchema>;
@@ -44,4 +46,8 @@ export function createDeviceFile(
 
 export function listRecordVersions(file: DeviceFile): RecordVersion[] {
   return [...Object.values(file.records), ...Object.values(file.tombstones)];
+}
+
+function isKeyedById(items: Record<string, { readonly id: string }>): boolean {
+  return Object.entries(items).every(([key, item]) => key === item.id);
 }

@@ -3,6 +3,8 @@ import { createSlice, freeze, type PayloadAction } from "@reduxjs/toolkit";
 import type { Timestamp } from "@/domain/local-date";
 import type { RecordVersion } from "@/domain/record";
 
+import { destinationChanged } from "./sync-slice";
+
 /** The read-only cache of another device's file. Its master data and profile are merged instead. */
 export type OtherDevice = {
   readonly deviceId: string;
@@ -24,9 +26,12 @@ export const otherDevicesSlice = createSlice({
       // A shallow freeze stops Immer from traversing every record.
       freeze(action.payload),
     ],
+    otherDeviceRemoved: (state, action: PayloadAction<string>): OtherDevice[] =>
+      state.filter((device) => device.deviceId !== action.payload),
   },
+  extraReducers: (builder) => builder.addCase(destinationChanged, () => initialState),
   selectors: { selectOtherDevices: (state): readonly OtherDevice[] => state },
 });
 
-export const { otherDeviceCached } = otherDevicesSlice.actions;
+export const { otherDeviceCached, otherDeviceRemoved } = otherDevicesSlice.actions;
 export const { selectOtherDevices } = otherDevicesSlice.selectors;

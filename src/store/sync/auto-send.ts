@@ -1,0 +1,108 @@
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+
+import { sumBy } from "@/domain/collections";
+import type { AppServices } from "@/services/app-services";
+
+import { selectMasterData } from "../master-data/master-data-slice";
+import { selectUnsentCount } from "../records/queue-selectors";
+import type { RecordShard } from "../records/record-shards";
+import { selectShards } from "../records/records-slice";
+import type { RootState } from "../root-reducer";
+import { selectIsFormOpen } from "../session-slice";
+import { selectProfile } from "../settings/profile-slice";
+import { selectSettings } from "../settings/settings-slice";
+import type { AppStore } from "../types";
+import { finishDeferredSend, syncAutomatically } from "./background-thunks";
+import { hashSharedData, hashText, hashVersion } from "./content-hash";
+import { selectDeferredShards } from "./send-status-slice";
+import { selectFailedRun } from "./sync-selectors";
+
+export const AUTO_SEND_DELAY_MS = 60_000;
+
+const hashShard = weakMapMemoize((shard: RecordShard): number =>
+  sumBy(Object.values(shard), (entry) => hashVersion(entry.version)),
+);
+
+const selectSharedDataHash = createSelector([selectProfile, selectMasterData], hashSharedData);
+
+/** Changes with everything that calls for a send, but not with the sync states that a send sets. */
+const selectSendInputHash = createSelector(
+  [selectShards, selectSharedDataHash, selectSettings],
+  (shards, sharedDataHash, { deviceLabel, format, isAutoSendEnabled }) =>
+    sumBy(shards, hashShard) +
+    sharedDataHash +
+    hashText(`${deviceLabel} ${format} ${isAutoSendEnabled}`),
+);
+
+/**
+ * Syncs now, when the connection returns, when the app enters the foreground or the background,
+ * and `AUTO_SEND_DELAY_MS` after the last change. Returns the function that stops it.
+ */
+export function startAutoSend(
+  store: AppStore,
+  { networkMonitor, appStateMonitor }: Pick<AppServices, "networkMonitor" | "appStateMonitor">,
+): () => void {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function syncNow(): void {
+    clearTimeout(timeoutId);
+    timeoutId = undefined;
+    // Servers throttle an account after repeated requests with rejected credentials.
+    if (selectFailedRun(store.getState())?.errorCode !== "unauthorized") {
+      void store.dispatch(syncAutomatically());
+    }
+  }
+
+  function scheduleSend(): void {
+    clearTimeout(timeoutId);
+    const { isAutoSendEnabled } = selectSettings(store.getState());
+    timeoutId = isAutoSendEnabled ? setTimeout(syncNow, AUTO_SEND_DELAY_MS) : undefined;
+  }
+
+  function hasChangesToSend(): boolean {
+    const state = store.getState();
+    return (
+      state.settings.isAutoSendEnabled && (timeoutId !== undefined || selectUnsentCount(state) > 0)
+    );
+  }
+
+  const subscriptions = [
+    networkMonitor.subscribe(syncNow),
+    appStateMonitor.subscribe((appState) => {
+      if (appState === "foreground" || hasChangesToSend()) {
+        syncNow();
+      }
+    }),
+    subscribeToValue(store, selectSendInputHash, scheduleSend),
+    subscribeToValue(store, selectCanFinishSend, (canFinishSend) => {
+      if (canFinishSend) {
+        void store.dispatch(finishDeferredSend());
+      }
+    }),
+  ];
+  void store.dispatch(syncAutomatically());
+
+  return () => {
+    clearTimeout(timeoutId);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+function selectCanFinishSend(state: RootState): boolean {
+  return selectDeferredShards(state) !== undefined && !selectIsFormOpen(state);
+}
+
+function subscribeToValue<Value>(
+  store: AppStore,
+  selectValue: (state: RootState) => Value,
+  onChange: (value: Value) => void,
+): () => void {
+  let previousValue = selectValue(store.getState());
+  return store.subscribe(() => {
+    const value = selectValue(store.getState());
+    if (value !== previousValue) {
+      previousValue = value;
+      onChange(value);
+    }
+  });
+}
