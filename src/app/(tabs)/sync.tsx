@@ -1,3 +1,3 @@
-import { NotFoundScreen } from "@/features/shell";
+import { SyncScreen } from "@/features/sync";
 
-export default NotFoundScreen;
+export default SyncScreen;

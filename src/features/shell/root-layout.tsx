@@ -3,9 +3,10 @@ import { use, useEffect, type ReactElement } from "react";
 
 import { i18n } from "@/i18n/translator";
 import { useServices } from "@/services/services-context";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks";
 import { refreshToday } from "@/store/session-slice";
 import { getAppLanguage } from "@/store/settings/app-language";
+import { startAutoSend } from "@/store/sync/auto-send";
 import { ColorSchemeContext, useColors } from "@/theme/use-theme";
 
 const TODAY_REFRESH_INTERVAL_MS = 60_000;
@@ -15,6 +16,7 @@ export function RootLayout(): ReactElement {
   const baseTheme = use(ColorSchemeContext) === "dark" ? DarkTheme : DefaultTheme;
   useLanguageSetting();
   useTodayRefresh();
+  useAutoSend();
   return (
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
@@ -43,4 +45,10 @@ function useTodayRefresh(): void {
       unsubscribe();
     };
   }, [dispatch, appStateMonitor]);
+}
+
+function useAutoSend(): void {
+  const store = useAppStore();
+  const services = useServices();
+  useEffect(() => startAutoSend(store, services), [store, services]);
 }

@@ -1,0 +1,3 @@
+import { DeviceLabelScreen } from "@/features/sync";
+
+export default DeviceLabelScreen;

@@ -1,0 +1,3 @@
+import { DevicesScreen } from "@/features/sync";
+
+export default DevicesScreen;

@@ -1,0 +1,3 @@
+import { LabelConflictScreen } from "@/features/sync";
+
+export default LabelConflictScreen;

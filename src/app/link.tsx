@@ -1,0 +1,3 @@
+import { LinkScreen } from "@/features/sync";
+
+export default LinkScreen;

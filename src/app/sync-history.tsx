@@ -1,0 +1,3 @@
+import { SyncHistoryScreen } from "@/features/sync";
+
+export default SyncHistoryScreen;

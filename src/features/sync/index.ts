@@ -1,0 +1,10 @@
+export { BackupRows } from "./backup/backup-rows";
+export { DeviceLabelRow } from "./devices/device-label-row";
+export { DeviceLabelScreen } from "./devices/device-label-screen";
+export { DevicesScreen } from "./devices/devices-screen";
+export { LabelConflictScreen } from "./devices/label-conflict-screen";
+export { LinkScreen } from "./link/link-screen";
+export { UnlinkRow } from "./link/unlink-row";
+export { SyncHistoryScreen } from "./status/sync-history-screen";
+export { SyncScreen } from "./status/sync-screen";
+export { useSendNow } from "./use-send-now";

@@ -1,0 +1,49 @@
+import CloudIcon from "@hugeicons/core-free-icons/CloudIcon";
+import CloudServerIcon from "@hugeicons/core-free-icons/CloudServerIcon";
+import ServerStack01Icon from "@hugeicons/core-free-icons/ServerStack01Icon";
+import type { ReactElement } from "react";
+
+import { useLocalization } from "@/i18n/use-localization";
+import { useServices } from "@/services/services-context";
+import type { SyncProvider } from "@/services/sync-folder";
+import { IconTile } from "@/ui/icon-tile";
+import { ListRow } from "@/ui/list-row";
+import { PageSection } from "@/ui/page-section";
+import { ScrollContent } from "@/ui/scroll-content";
+
+import { PageHeading } from "../page-heading";
+import { LinkErrorNotice } from "./link-error-notice";
+
+const ICONS = {
+  browser: CloudIcon,
+  serverAndBrowser: CloudServerIcon,
+  appPassword: ServerStack01Icon,
+};
+
+type ProviderStepProps = { readonly onSelect: (provider: SyncProvider) => void };
+
+export function ProviderStep({ onSelect }: ProviderStepProps): ReactElement {
+  const { t } = useLocalization();
+  const { syncProviders } = useServices();
+  return (
+    <ScrollContent>
+      <PageSection>
+        <PageHeading
+          title={t("onboarding.provider.title")}
+          message={t("onboarding.provider.message")}
+        />
+        <LinkErrorNotice />
+      </PageSection>
+      {syncProviders.map((provider) => (
+        <ListRow
+          key={provider.id}
+          leading={<IconTile icon={ICONS[provider.signInMethod]} tone="neutral" />}
+          title={provider.displayName}
+          subtitle={t(`onboarding.provider.${provider.signInMethod}`)}
+          hasChevron
+          onPress={() => onSelect(provider)}
+        />
+      ))}
+    </ScrollContent>
+  );
+}
