@@ -109,8 +109,7 @@ export function findLastDose(
   product: Pick<Product, "id" | "unit">,
   plots: readonly PlotSnapshot[],
 ): DoseSuggestion | undefined {
-  const crops = [...new Set(plots.map(getCropKey))];
-  if (crops.length === 0) {
+  if (plots.length === 0) {
     return undefined;
   }
   return findLastValue(book, type, (record) => {
@@ -118,13 +117,22 @@ export function findLastDose(
     if (line === undefined) {
       return undefined;
     }
-    const recordCrops = resolvePlots(record, book.masterData).map(getCropKey);
     const hasEqualUnit =
       getSnapshotItem(record.snapshot.products, product.id).unit === product.unit;
-    return hasEqualUnit && crops.every((crop) => recordCrops.includes(crop))
+    return hasEqualUnit && coversCrops(book, record, plots)
       ? { dose: getEnteredDose(line, product.unit), date: record.date }
       : undefined;
   });
+}
+
+/** Returns the last water volume of a spray that covered every crop of `plots`. */
+export function findLastWaterVolume(
+  book: FarmBook,
+  plots: readonly PlotSnapshot[],
+): number | undefined {
+  return findLastValue(book, "spray", (spray) =>
+    coversCrops(book, spray, plots) ? spray.waterLPerHa : undefined,
+  );
 }
 
 /** Returns the first free number after this season's last note to `receiver`, or "". */
@@ -141,13 +149,24 @@ export function suggestNextNoteNo(book: FarmBook, receiver: string, date: LocalD
 
 /** Increments the last number that is not a year suffix: "0459/26" becomes "0460/26" in 2026. */
 function incrementNoteNo(noteNo: string, season: number): string {
-  const yearSuffix =
-    new RegExp(`\\d\\D*?([/-](?:${season}|${String(season).slice(2)}))$`).exec(noteNo)?.[1] ?? "";
+  const suffixPattern = new RegExp(`[/-](${season}|${String(season).slice(2)})$`);
+  const yearSuffix = noteNo.startsWith(String(season))
+    ? ""
+    : (suffixPattern.exec(noteNo)?.[0] ?? "");
   const counterPart = noteNo.slice(0, noteNo.length - yearSuffix.length);
   const incrementedPart = counterPart.replace(/\d+(?=\D*$)/, (digits) =>
     String(BigInt(digits) + 1n).padStart(digits.length, "0"),
   );
   return incrementedPart === counterPart ? "" : incrementedPart + yearSuffix;
+}
+
+function coversCrops(
+  book: FarmBook,
+  record: ApplicationRecord,
+  plots: readonly PlotSnapshot[],
+): boolean {
+  const recordCrops = new Set(resolvePlots(record, book.masterData).map(getCropKey));
+  return plots.every((plot) => recordCrops.has(getCropKey(plot)));
 }
 
 function getCropKey(plot: PlotSnapshot): string {

@@ -1,6 +1,6 @@
 import type { AppServices } from "@/services/app-services";
 
-const DEVICE_ID_KEY = "espalier.deviceId";
+export const DEVICE_ID_KEY = "espalier.deviceId";
 
 /** The id is in `credentialStorage`, so that a system backup cannot clone it to a second phone. */
 export async function getDeviceId(services: AppServices): Promise<string> {

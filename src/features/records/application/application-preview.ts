@@ -4,7 +4,7 @@ import type { LocalDate } from "@/domain/local-date";
 import type { EnteredDose } from "@/domain/record";
 import { resolvePlots, resolveProduct, type ResolvedProduct } from "@/domain/record-references";
 import { createSnapshot, type PlotSnapshot, type Snapshot } from "@/domain/snapshot";
-import { parseNumberInput } from "@/features/forms";
+import { parseNumberInput } from "@/i18n/field-schemas";
 
 import type { PresentationContext } from "../record-presenter";
 import { createEnteredDose, type ApplicationValues, type LineValues } from "./application-values";

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { DOSE_BASES, type ApplicationRecord, type ProductLine } from "@/domain/record";
-import { createFieldSchemas } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 
 import { createCommonShape, type FormContext } from "../form/record-form-definition";
 import { buildApplicationPreview, type DoseConditions } from "./application-preview";

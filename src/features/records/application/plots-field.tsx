@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { sumAreaHa } from "@/domain/amounts";
 import type { FarmBook } from "@/domain/farm-book";
 import type { ApplicationRecord } from "@/domain/record";
-import { createSnapshot } from "@/domain/snapshot";
+import { createSnapshot, type PlotSnapshot } from "@/domain/snapshot";
 import { listRecentPlotSelections } from "@/domain/suggestions";
 import { PlotPicker } from "@/features/pickers";
 import { useLocalization } from "@/i18n/use-localization";
@@ -19,9 +19,14 @@ import type { ApplicationValues } from "./application-values";
 const MAX_VISIBLE_PLOT_COUNT = 5;
 const MAX_SUGGESTION_NAME_COUNT = 3;
 
-type PlotsFieldProps = { readonly type: ApplicationRecord["type"]; readonly book: FarmBook };
+type PlotsFieldProps = {
+  readonly type: ApplicationRecord["type"];
+  readonly book: FarmBook;
+  /** Called when an empty field receives plots. */
+  readonly onFirstSelection?: (plots: readonly PlotSnapshot[]) => void;
+};
 
-export function PlotsField({ type, book }: PlotsFieldProps): ReactElement {
+export function PlotsField({ type, book, onFirstSelection }: PlotsFieldProps): ReactElement {
   const { t, formatArea } = useLocalization();
   const { field, fieldState } = useController<ApplicationValues, "plotIds">({ name: "plotIds" });
   const retainedSnapshot = useWatch<ApplicationValues, "retainedSnapshot">({
@@ -32,6 +37,13 @@ export function PlotsField({ type, book }: PlotsFieldProps): ReactElement {
   const { plots } = createSnapshot({ plotIds: field.value }, book.masterData, retainedSnapshot);
   const hiddenCount = plots.length - MAX_VISIBLE_PLOT_COUNT;
   const suggestions = plots.length === 0 ? listRecentPlotSelections(book, type) : [];
+
+  function selectPlots(plotIds: readonly string[]): void {
+    field.onChange(plotIds);
+    if (plots.length === 0) {
+      onFirstSelection?.(createSnapshot({ plotIds }, book.masterData, retainedSnapshot).plots);
+    }
+  }
 
   return (
     <View>
@@ -58,7 +70,7 @@ export function PlotsField({ type, book }: PlotsFieldProps): ReactElement {
             <Chip
               key={index}
               label={formatNames(selection, MAX_SUGGESTION_NAME_COUNT)}
-              onPress={() => field.onChange(selection.map(({ id }) => id))}
+              onPress={() => selectPlots(selection.map(({ id }) => id))}
             />
           ))}
         </ChipRow>
@@ -71,7 +83,7 @@ export function PlotsField({ type, book }: PlotsFieldProps): ReactElement {
           retainedPlots={retainedSnapshot.plots}
           onSelect={(plotIds) => {
             setIsPickerOpen(false);
-            field.onChange(plotIds);
+            selectPlots(plotIds);
           }}
           onClose={() => setIsPickerOpen(false)}
         />

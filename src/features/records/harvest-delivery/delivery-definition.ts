@@ -5,7 +5,7 @@ import { getSeason, toLocalDate } from "@/domain/local-date";
 import type { HarvestDelivery } from "@/domain/record";
 import { createSnapshot, EMPTY_SNAPSHOT } from "@/domain/snapshot";
 import { suggestNextNoteNo } from "@/domain/suggestions";
-import { createFieldSchemas } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 
 import {
   createCommonShape,

@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { RecordType } from "@/domain/record";
 import { SetupChecklist } from "@/features/master-data";
+import { useSendNow } from "@/features/sync";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppSelector } from "@/store/hooks";
 import { selectFarmBook } from "@/store/records/record-selectors";
@@ -47,6 +48,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
   const records = useAppSelector((state) =>
     selectFarmBook(state).listRecords(type, selectSeason(state)),
   );
+  const { isSending, sendNow } = useSendNow();
   const [query, setQuery] = useState("");
   const [recordIdToDelete, setRecordIdToDelete] = useState<string>();
   const deferredQuery = useDeferredValue(query);
@@ -74,6 +76,8 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
             />
           )
         }
+        refreshing={isSending}
+        onRefresh={sendNow}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

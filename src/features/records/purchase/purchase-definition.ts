@@ -5,7 +5,7 @@ import type { Purchase } from "@/domain/record";
 import { createSnapshot, EMPTY_SNAPSHOT, getSnapshotItem } from "@/domain/snapshot";
 import { findLastValue } from "@/domain/suggestions";
 import { getProductUnit, getQuantityUnit } from "@/domain/units";
-import { createFieldSchemas } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 
 import {
   createCommonShape,

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { toLocalTime } from "@/domain/local-date";
 import { bbchStageSchema, type SprayRecord } from "@/domain/record";
 import { findLastValue } from "@/domain/suggestions";
-import { createFieldSchemas } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 
 import { buildApplicationFields, createApplicationShape } from "../application/application-schema";
 import {

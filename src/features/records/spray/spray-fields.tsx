@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useFormContext, useFormState } from "react-hook-form";
 
 import { DOSE_BASES, type EnteredDose } from "@/domain/record";
-import { listRecentTexts } from "@/domain/suggestions";
+import type { PlotSnapshot } from "@/domain/snapshot";
+import { findLastWaterVolume, listRecentTexts } from "@/domain/suggestions";
 import { ControlledNumberField, ControlledTextField } from "@/features/forms";
 import { Disclosure } from "@/ui/disclosure";
 import { FieldRow } from "@/ui/field-row";
@@ -24,9 +25,16 @@ export function SprayFields({ context }: { readonly context: FormContext }): Rea
   const { book, settings, today } = context;
   const { t, formatArea, formatNumberInput } = context.localization;
   const { control, getValues, setValue } = useFormContext<SprayValues>();
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields } = useFormState({ control });
   const preview = useSprayPreview(context);
   const hasDosePerHl = preview.lines.some((line) => line.values.basis === "hl");
+
+  /** Vines and fruit trees take different volumes. A volume that the grower typed is kept. */
+  function suggestWaterVolume(plots: readonly PlotSnapshot[]): void {
+    if (!dirtyFields.waterLPerHa) {
+      setValue("waterLPerHa", formatNumberInput(findLastWaterVolume(book, plots)));
+    }
+  }
 
   /** The first dose per hl sets the tank's concentration. Later ones must not change it. */
   function adoptConcentration(dose: EnteredDose): void {
@@ -41,7 +49,7 @@ export function SprayFields({ context }: { readonly context: FormContext }): Rea
         <DateField today={today} />
         <TimeField />
       </FieldRow>
-      <PlotsField type="spray" book={book} />
+      <PlotsField type="spray" book={book} onFirstSelection={suggestWaterVolume} />
       <ProductLinesField
         type="spray"
         book={book}

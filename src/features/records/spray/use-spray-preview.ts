@@ -1,4 +1,4 @@
-import { parseNumberInput } from "@/features/forms";
+import { parseNumberInput } from "@/i18n/field-schemas";
 
 import {
   buildApplicationPreview,

@@ -1,1 +1,40 @@
-export const settings = {};
+export const settings = {
+  title: "Settings",
+  sharedByPhones: "Shared by all phones",
+  sections: {
+    farm: "Farm",
+    device: "This phone",
+    exchange: "Exchange",
+    backup: "Backup",
+    about: "About",
+  },
+  farmDetails: {
+    title: "Farm details",
+    description: "These are printed on the cover of your record book.",
+    name: "Farm name",
+    farmNo: "Farm number",
+    address: "Address",
+  },
+  bookLanguage: "Record book language",
+  extraWaitingDay: {
+    title: "Count one more waiting day",
+    description: "For schemes such as AGRIOS: spray date + waiting days + 1",
+  },
+  defaultOperator: "Default operator",
+  lastUsedOperator: "The one used last",
+  tankVolume: {
+    title: "Tank volume",
+    label: "Sprayer tank",
+    hint: "The spray form then shows how much of each product goes into each tank. Leave it empty to hide that.",
+  },
+  language: "App language",
+  systemLanguage: "Same as the phone",
+  folder: "Exchange folder",
+  format: "Exchange format",
+  autoSend: {
+    title: "Send automatically",
+    description: "Waiting entries are sent when there is a connection",
+  },
+  exportLogDescription: "Helps to find the cause of a problem",
+  version: "Version {{appVersion}}",
+};

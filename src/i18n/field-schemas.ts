@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { parseDecimal, roundDecimal } from "@/domain/decimal";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
-import type { Localization } from "@/i18n/localization";
+
+import type { Localization } from "./localization";
 
 /** A smaller number counts as 0, because derived doses and totals would round to 0. */
 const SIGNIFICANT_DECIMAL_COUNT = 5;

@@ -1,0 +1,3 @@
+import { FarmDetailsScreen } from "@/features/settings";
+
+export default FarmDetailsScreen;

@@ -1,0 +1,3 @@
+import { TankVolumeScreen } from "@/features/settings";
+
+export default TankVolumeScreen;
