@@ -2,27 +2,42 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { AppRoot } from "@/app-root";
 
-import { createDevControls } from "./dev-controls";
+import { createDevControls, type DevControls, type DevHost } from "./dev-controls";
 import { createDevEnvironment } from "./dev-environment";
+import { DevMenu } from "./menu/dev-menu";
 
-const environment = createDevEnvironment();
+const environmentPromise = createDevEnvironment();
 
-export function DevApp(): ReactElement {
+export function DevApp(): ReactElement | null {
+  const [controls, setControls] = useState<DevControls>();
   const [isRunning, setIsRunning] = useState(true);
   const [startCount, setStartCount] = useState(0);
-  const [controls] = useState(() =>
-    createDevControls(environment, async (task) => {
-      setIsRunning(false);
-      await task().finally(() => {
-        setStartCount((count) => count + 1);
-        setIsRunning(true);
-      });
-    }),
-  );
+  const [isMenuHidden, setIsMenuHidden] = useState(false);
 
   useEffect(() => {
-    globalThis.devControls = controls;
-  }, [controls]);
+    const host: DevHost = {
+      hideMenu: () => setIsMenuHidden(true),
+      runWhileStopped: (task) => {
+        setIsRunning(false);
+        return task().finally(() => {
+          setStartCount((count) => count + 1);
+          setIsRunning(true);
+        });
+      },
+    };
+    void environmentPromise.then((environment) => {
+      globalThis.devControls = createDevControls(environment, host);
+      setControls(globalThis.devControls);
+    });
+  }, []);
 
-  return <>{isRunning && <AppRoot key={startCount} services={environment.services} />}</>;
+  if (controls === undefined || !isRunning) {
+    return null;
+  }
+  return (
+    <>
+      <AppRoot key={startCount} services={controls.services} />
+      {!isMenuHidden && <DevMenu controls={controls} />}
+    </>
+  );
 }

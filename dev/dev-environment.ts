@@ -6,9 +6,11 @@ import type { AppServices } from "@/services/app-services";
 import { SYNC_TIMEOUT_MS } from "@/services/sync-folder";
 
 import { createBrowserServices } from "./browser/browser-services";
+import { openDemoFileSystem, writeDemoFiles } from "./demo-account";
 import { applyNetworkFaults, applyStorageFaults, createFaults, type Faults } from "./fakes/faults";
-import { createMemoryFileSystem, type MemoryFileSystem } from "./fakes/memory-file-system";
+import type { MemoryFileSystem } from "./fakes/memory-file-system";
 import { createMemoryProvider } from "./fakes/memory-provider";
+import { LINDEN_MASTER_DATA } from "./sample-farm/linden-master-data";
 
 export type DevEnvironment = {
   readonly services: AppServices;
@@ -18,11 +20,14 @@ export type DevEnvironment = {
 };
 
 /** The platform's services, with fault injection and the in-memory provider added. */
-export function createDevEnvironment(): DevEnvironment {
+export async function createDevEnvironment(): Promise<DevEnvironment> {
   const platformServices = Platform.OS === "web" ? createBrowserServices() : createNativeServices();
   const { storage, credentialStorage, networkMonitor } = platformServices;
   const faults = createFaults();
-  const fileSystem = createMemoryFileSystem();
+  const fileSystem = await openDemoFileSystem(storage);
+  if (fileSystem.files.size === 0) {
+    await writeDemoFiles(fileSystem, LINDEN_MASTER_DATA);
+  }
   let frozenTime: Date | undefined;
   const services: AppServices = {
     ...platformServices,

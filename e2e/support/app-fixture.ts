@@ -87,6 +87,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     });
     await page.goto(server.url);
     await page.waitForFunction(() => "devControls" in globalThis);
+    await page.evaluate(() => devControls.hideMenu());
     await page.evaluate((time) => devControls.freezeClock(new Date(time)), DEFAULT_TIME);
     await runTest(createAppDriver(page, testInfo, locale));
     server.stop();
