@@ -27,3 +27,16 @@ test("the raw data export contains the records of a book that cannot be loaded",
 
   expect(new TextDecoder().decode(services.sharedFiles[0].bytes)).toContain(spray.id);
 });
+
+test("a render error shows the recovery screen and is logged", async () => {
+  // React reports every caught render error to the console.
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const { services } = await createTestDevice({
+    pendingRecords: [{ ...createSpray(), date: "2026-13-45" }],
+  });
+
+  await startApp(services);
+
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  expect(services.logger.readLog()).toContain("Rendering failed: RangeError");
+});
