@@ -26,6 +26,8 @@ export type Column = HeaderMatch & {
 
 export type Header = {
   readonly row: Row;
+  /** A second header row that holds only units. */
+  readonly unitRow?: Row;
   /** A field appears more than once if several headers match it equally well. */
   readonly columns: readonly Column[];
 };
@@ -49,7 +51,7 @@ export function findHeader(
       header = { row, columns: [...columnsByField.values()].flatMap(preferStandardNames) };
     }
   }
-  return header;
+  return header && applyUnitRow(header, rows[rows.indexOf(header.row) + 1], definitions);
 }
 
 /** Beside a standard name such as "ID", a synonym such as "No." is an unrelated sheet or column. */
@@ -58,6 +60,23 @@ export function preferStandardNames<Match extends { readonly isStandardName: boo
 ): readonly Match[] {
   const standardMatches = matches.filter((match) => match.isStandardName);
   return standardMatches.length > 0 ? standardMatches : matches;
+}
+
+/** Returns `header` unchanged unless each cell of `nextRow` names a unit of its column. */
+function applyUnitRow(
+  header: Header,
+  nextRow: Row | undefined,
+  definitions: readonly ColumnDefinition[],
+): Header {
+  const columns = header.columns.flatMap((column) => {
+    const cell = nextRow?.cells.get(column.index);
+    const units = definitions.find(({ field }) => field === column.field)?.headerUnits ?? [];
+    const unitFactor = cell === undefined ? column.unitFactor : createNameLookup(units)(cell.text);
+    return unitFactor === undefined ? [] : { ...column, unitFactor };
+  });
+  return columns.length === header.columns.length
+    ? { ...header, unitRow: nextRow, columns }
+    : header;
 }
 
 function createHeaderMatcher(

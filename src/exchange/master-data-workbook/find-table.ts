@@ -96,8 +96,9 @@ function listColumnErrors(
 
 function createTable({ name: sheetName, rows }: Sheet, header: Header): Table {
   const { columns } = header;
+  const lastHeaderRow = header.unitRow ?? header.row;
   const rowsByType = groupBy(
-    rows.filter((row) => row.rowNumber > header.row.rowNumber),
+    rows.filter((row) => row.rowNumber > lastHeaderRow.rowNumber),
     (row) => classifyRow(row, columns),
   );
   const skippedContent = {

@@ -14,7 +14,8 @@ type QuantityResult =
 /** Rounding to this precision removes the binary error of formulas and unit factors. */
 const MAX_DECIMAL_COUNT = 9;
 
-const UNIT_START_PATTERN = /[a-z%]|$/i;
+/** The exponent of "1.20E+00" is not a unit. */
+const UNIT_START_PATTERN = /(?!e[+-]\d)[a-z%]|$/i;
 
 /**
  * Returns a function that reads a cell in the unit of its column. A unit that the cell displays,
@@ -28,8 +29,7 @@ export function createQuantityReader(units: UnitFactors): (cell: FieldCell) => Q
     if (!number.isValid) {
       return number;
     }
-    // Name keys ignore punctuation, which includes the percent sign.
-    const unit = cell.text.slice(unitIndex).replace("%", "percent");
+    const unit = cell.text.slice(unitIndex);
     const unitFactor = unit === "" ? cell.headerUnitFactor : findUnitFactor(unit);
     return unitFactor === undefined
       ? { isValid: false, errorCode: "unknownUnit" }

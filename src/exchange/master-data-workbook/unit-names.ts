@@ -20,7 +20,7 @@ export const DAY_UNITS: UnitFactors = [
   [7, splitNames("week, weeks", "Woche, Wochen", "settimana, settimane")],
 ];
 
-export const PERCENT_UNITS: UnitFactors = [[1, splitNames("percent", "Prozent", "per cento")]];
+export const PERCENT_UNITS: UnitFactors = [[1, splitNames("%, percent", "Prozent", "per cento")]];
 
 export const DENSITY_UNITS: UnitFactors = [
   [1, splitNames("kg/l, g/ml, g/cm³, kg/dm³")],

@@ -1,0 +1,3 @@
+import { ImportScreen } from "@/features/master-data";
+
+export default ImportScreen;
