@@ -113,7 +113,7 @@ for (const [stateName, bytes] of [
   ["errors", buildWorkbook({ Plots: INVALID_PLOT_ROWS, Operators: undefined })],
   ["damaged-file", buildWorkbook().slice(0, 2000)],
   ["not-a-workbook", new TextEncoder().encode("ID,Name")],
-]) {
+] as const) {
   test(`import ${stateName}`, async ({ app, page }) => {
     await importFromDirectory(app, page, bytes);
     await app.captureState(`import-${stateName}`);

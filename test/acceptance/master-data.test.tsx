@@ -60,7 +60,7 @@ test("acceptance 10: a plot that a re-import lacks stays in old records and leav
   await pressControl("tab", "Sprays");
   expect(screen.getByText(/Lower Meadow/)).toBeOnTheScreen();
 
-  await pressButton("Add spray");
+  await pressButton("New spray");
   await pressButton(/^Plots/);
   expect(screen.getByRole("checkbox", { name: /Mill Field/ })).toBeOnTheScreen();
   expect(screen.queryByRole("checkbox", { name: /Lower Meadow/ })).toBeNull();

@@ -111,10 +111,10 @@ function getRowValues(item: MasterDataItem, { t, formatCrop }: Localization): Ro
 function createItemRow(columns: readonly ColumnDefinition[], values: RowValues): WorkbookRow {
   return columns.map(({ field, headerUnits }) => {
     const value = values[field];
-    if (typeof value === "number") {
-      return createNumberCell(value);
+    if (typeof value === "string" || headerUnits === undefined) {
+      return createTextCell(value?.toString());
     }
-    return headerUnits === undefined ? createTextCell(value) : undefined;
+    return createNumberCell(value, { align: "left" });
   });
 }
 
