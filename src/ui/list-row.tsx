@@ -17,6 +17,7 @@ export type ListRowProps = AccessibilityProps & {
   /** Rendered below the subtitle. */
   readonly children?: ReactNode;
   readonly hasChevron?: boolean;
+  readonly isDisabled?: boolean;
   readonly onPress?: () => void;
 };
 
@@ -28,6 +29,7 @@ export function ListRow({
   trailing,
   children,
   hasChevron = false,
+  isDisabled,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
@@ -54,6 +56,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           feedback="highlight"
+          disabled={isDisabled}
           onPress={() => onPress()}
           style={styles.row}
           {...accessibilityProps}

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
 import type { ReactElement } from "react";
@@ -19,25 +18,17 @@ type SearchFieldProps = {
   readonly placeholder: string;
   readonly query: string;
   readonly onChangeQuery: (query: string) => void;
-  /** A sheet moves with the keyboard only for its own input component. */
-  readonly isInSheet?: boolean;
 };
 
-export function SearchField({
-  placeholder,
-  query,
-  onChangeQuery,
-  isInSheet = false,
-}: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder, query, onChangeQuery }: SearchFieldProps): ReactElement {
   const { t } = useLocalization();
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const colors = useColors();
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   return (
     <View style={styles.box}>
       <Icon source={Search01Icon} size="medium" color="textSecondary" />
-      <Input
+      <TextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}

@@ -78,8 +78,6 @@ export function Sheet({
           enableDynamicSizing={!isTall}
           enablePanDownToClose
           enableContentPanningGesture={isContentDraggable}
-          keyboardBehavior={isTall ? "extend" : "interactive"}
-          keyboardBlurBehavior="restore"
           topInset={insets.top}
           animationConfigs={ANIMATION_CONFIG}
           backdropComponent={SheetBackdrop}

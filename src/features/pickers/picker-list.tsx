@@ -98,7 +98,6 @@ export function PickerList<Item extends MasterDataItem>(
       {props.renderHeader(matchingItems)}
       <View style={styles.controls}>
         <SearchField
-          isInSheet
           placeholder={t(`pickers.${collection}.search`)}
           query={query}
           onChangeQuery={setQuery}
