@@ -12,7 +12,11 @@ import { normalizeText } from "./text";
 const RECENT_SEASON_COUNT = 3;
 const MAX_SUGGESTION_COUNT = 6;
 
-export type DoseSuggestion = { readonly dose: EnteredDose; readonly date: LocalDate };
+export type DoseSuggestion = {
+  readonly dose: EnteredDose;
+  readonly date: LocalDate;
+  readonly recordId: string;
+};
 
 /** Yields the records of the latest seasons, newest first. A season is sorted only if it is reached. */
 function* iterateRecentRecords<Type extends RecordType>(
@@ -120,7 +124,7 @@ export function findLastDose(
     const hasEqualUnit =
       getSnapshotItem(record.snapshot.products, product.id).unit === product.unit;
     return hasEqualUnit && coversCrops(book, record, plots)
-      ? { dose: getEnteredDose(line, product.unit), date: record.date }
+      ? { dose: getEnteredDose(line, product.unit), date: record.date, recordId: record.id }
       : undefined;
   });
 }

@@ -3,11 +3,10 @@ import { useState, type ReactElement } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { View } from "react-native";
 
-import type { FarmBook } from "@/domain/farm-book";
 import { ALLOWED_PRODUCT_KINDS, type ApplicationRecord, type EnteredDose } from "@/domain/record";
-import { findLastDose, listRecentItemIds } from "@/domain/suggestions";
+import type { ResolvedProduct } from "@/domain/record-references";
+import { findLastDose, listRecentItemIds, type DoseSuggestion } from "@/domain/suggestions";
 import { ProductPicker } from "@/features/pickers";
-import { useLocalization } from "@/i18n/use-localization";
 import { sizes, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/use-theme";
 import { Card } from "@/ui/card";
@@ -17,13 +16,14 @@ import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
 
+import type { FormContext } from "../form/record-form-definition";
 import type { ApplicationPreview, LinePreview } from "./application-preview";
 import { createLineValues, type ApplicationValues, type LineValues } from "./application-values";
 import { ProductLineRow, type LineDescription } from "./product-line-row";
 
 type ProductLinesFieldProps = {
   readonly type: ApplicationRecord["type"];
-  readonly book: FarmBook;
+  readonly context: FormContext;
   readonly preview: ApplicationPreview;
   readonly doseBases: readonly EnteredDose["basis"][];
   readonly describeLine: (line: LinePreview) => LineDescription;
@@ -33,14 +33,13 @@ type ProductLinesFieldProps = {
 
 export function ProductLinesField({
   type,
-  book,
+  context: { recordId, book, localization },
   preview,
   doseBases,
   describeLine,
   onDoseSuggested,
 }: ProductLinesFieldProps): ReactElement {
   const styles = useStyles();
-  const localization = useLocalization();
   const { t } = localization;
   const { field } = useController<ApplicationValues, "lines">({ name: "lines" });
   const { errors } = useFormState<ApplicationValues>({ name: "lines" });
@@ -53,6 +52,11 @@ export function ProductLinesField({
       ({ id, kind }) => !selectedIds.includes(id) && ALLOWED_PRODUCT_KINDS[type].includes(kind),
     );
 
+  function findDoseSuggestion(product: ResolvedProduct): DoseSuggestion | undefined {
+    const suggestion = findLastDose(book, type, product, preview.plots);
+    return suggestion?.recordId === recordId ? undefined : suggestion;
+  }
+
   function upsertLine(changedLine: LineValues): void {
     const { productId } = changedLine;
     field.onChange(
@@ -64,7 +68,7 @@ export function ProductLinesField({
 
   function upsertLineWithLastDose(productId: string): void {
     const product = book.masterData.products.get(productId);
-    const dose = product && findLastDose(book, type, product, preview.plots)?.dose;
+    const dose = product && findDoseSuggestion(product)?.dose;
     if (dose !== undefined) {
       onDoseSuggested?.(dose);
     }
@@ -80,7 +84,7 @@ export function ProductLinesField({
               key={line.product.id}
               line={line}
               description={describeLine(line)}
-              lastDose={findLastDose(book, type, line.product, preview.plots)}
+              lastDose={findDoseSuggestion(line.product)}
               doseBases={doseBases}
               errorMessage={errors.lines?.[index]?.dose?.message}
               onChange={upsertLine}

@@ -84,7 +84,7 @@ function FertilizationFields({ context }: ContextProps): ReactElement {
       </Field>
       <ProductLinesField
         type="fertilization"
-        book={book}
+        context={context}
         preview={preview}
         doseBases={["ha"]}
         describeLine={describeLine}

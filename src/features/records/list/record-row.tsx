@@ -48,8 +48,9 @@ export function RecordRow({
     <Badge icon={SmartPhone01Icon} label={record.deviceLabel} />
   );
 
-  const row = (
+  const renderRow = (isDisabled: boolean): ReactElement => (
     <ListRow
+      isDisabled={isDisabled}
       title={title}
       subtitle={subtitle}
       leading={
@@ -80,11 +81,13 @@ export function RecordRow({
     </ListRow>
   );
   return onRequestDeletion ? (
-    <SwipeToDelete isEnabled={isDeletable} onSwiped={() => onRequestDeletion(record.id)}>
-      {row}
-    </SwipeToDelete>
+    <SwipeToDelete
+      isEnabled={isDeletable}
+      onSwiped={() => onRequestDeletion(record.id)}
+      renderRow={renderRow}
+    />
   ) : (
-    row
+    renderRow(false)
   );
 }
 

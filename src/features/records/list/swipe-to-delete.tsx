@@ -17,11 +17,15 @@ const DELETION_DISTANCE = 72;
 type SwipeToDeleteProps = {
   readonly isEnabled: boolean;
   readonly onSwiped: () => void;
-  readonly children: ReactNode;
+  readonly renderRow: (isSwiping: boolean) => ReactNode;
 };
 
 /** Calls `onSwiped` after a swipe to the left. The row always returns, so a recycled row has no state. */
-export function SwipeToDelete({ isEnabled, onSwiped, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  isEnabled,
+  onSwiped,
+  renderRow,
+}: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalization();
   const offset = useSharedValue(0);
@@ -56,9 +60,7 @@ export function SwipeToDelete({ isEnabled, onSwiped, children }: SwipeToDeletePr
             </View>
           </View>
         )}
-        <Animated.View style={[styles.content, isSwiping && styles.inertContent, offsetStyle]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[styles.content, offsetStyle]}>{renderRow(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -73,5 +75,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   action: { alignItems: "center" },
   content: { backgroundColor: colors.background },
-  inertContent: { pointerEvents: "none" },
 }));

@@ -52,7 +52,7 @@ export function SprayFields({ context }: { readonly context: FormContext }): Rea
       <PlotsField type="spray" book={book} onFirstSelection={suggestWaterVolume} />
       <ProductLinesField
         type="spray"
-        book={book}
+        context={context}
         preview={preview}
         doseBases={DOSE_BASES}
         describeLine={(line) => describeSprayLine(line, preview, context)}

@@ -29,13 +29,22 @@ function formatWaitingDays(
   const periods = listWaitingPeriods({ date, snapshot: { ...snapshot, products } }, book);
   return periods
     .map(({ crop, longest, unknownProducts }) => {
-      const textWithoutDays =
+      if (periods.length > 1) {
+        const textWithoutDays = t(
+          unknownProducts.length > 0 ? "terms.waitingPeriodUnknown" : "spray.noWaitingPeriod",
+        );
+        const duration = longest
+          ? t("common.dayCount", { count: longest.waitingDays })
+          : textWithoutDays;
+        return `${t(`terms.crop.${crop}`)}: ${duration}`;
+      }
+      if (longest !== undefined) {
+        return t("terms.waitingPeriod", { count: longest.waitingDays });
+      }
+      return t(
         unknownProducts.length > 0
-          ? t("terms.waitingPeriodUnknown")
-          : t(`terms.productKind.${product.kind}`);
-      return joinDetails(
-        longest ? t("terms.waitingPeriod", { count: longest.waitingDays }) : textWithoutDays,
-        periods.length > 1 && t(`terms.crop.${crop}`),
+          ? "terms.waitingPeriodUnknown"
+          : `terms.productKind.${product.kind}`,
       );
     })
     .join("\n");
