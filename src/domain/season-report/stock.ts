@@ -59,7 +59,7 @@ export function calculateStock(book: FarmBook, season: number): StockBalance[] {
       const isTracked = isPurchasable(current ?? product) || Boolean(current?.openingStock);
       const movements = movementsByKey.get(key) ?? [];
       return isTracked
-        ? createBalance({ id, name, kind, unit: product.unit }, quantity, movements)
+        ? createStockBalance({ id, name, kind, unit: product.unit }, quantity, movements)
         : [];
     })
     .filter((balance) => balance.openingQuantity !== 0 || balance.movements.length > 0)
@@ -103,7 +103,7 @@ function listMovements(book: FarmBook, season: number): StockMovement[] {
   return [...purchases, ...uses];
 }
 
-function createBalance(
+export function createStockBalance(
   product: StockProduct,
   carriedQuantity: number,
   movements: readonly StockMovement[],
@@ -126,6 +126,6 @@ function createBalance(
   };
 }
 
-function isPurchasable(product: StockProduct): boolean {
+export function isPurchasable(product: StockProduct): boolean {
   return ALLOWED_PRODUCT_KINDS.purchase.includes(product.kind);
 }

@@ -1,0 +1,3 @@
+import { FindingsScreen } from "@/features/season-report";
+
+export default FindingsScreen;

@@ -1,0 +1,3 @@
+import { RecordBookScreen } from "@/features/season-report";
+
+export default RecordBookScreen;

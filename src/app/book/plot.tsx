@@ -1,0 +1,3 @@
+import { PlotSeasonScreen } from "@/features/season-report";
+
+export default PlotSeasonScreen;

@@ -1,0 +1,3 @@
+import { ClearanceScreen } from "@/features/season-report";
+
+export default ClearanceScreen;

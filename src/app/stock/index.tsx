@@ -1,0 +1,3 @@
+import { StockScreen } from "@/features/season-report";
+
+export default StockScreen;

@@ -1,0 +1,3 @@
+import { ProductStockScreen } from "@/features/season-report";
+
+export default ProductStockScreen;

@@ -1,0 +1,60 @@
+import type { LocalDate } from "@/domain/local-date";
+import type { StockBalance, StockMovement, StockProduct } from "@/domain/season-report/stock";
+import { joinDetails, type Localization } from "@/i18n/localization";
+
+const PREVIEW_PRODUCT_COUNT = 3;
+
+export type MovementEntry = StockMovement & {
+  /** The stock after this movement. */
+  readonly remainingQuantity: number;
+};
+
+/** "4.2 kg" or "−4.2 kg" */
+export function formatQuantity(
+  quantity: number,
+  { unit }: StockProduct,
+  { formatNumber }: Localization,
+): string {
+  return `${formatNumber(quantity).replace("-", "−")} ${unit}`;
+}
+
+/** Returns the products with a shortfall, followed by those that moved most recently. */
+export function pickPreviewBalances(balances: readonly StockBalance[]): StockBalance[] {
+  return [...balances]
+    .sort(
+      (first, second) =>
+        Number(second.hasShortfall) - Number(first.hasShortfall) ||
+        getLastMovementDate(second).localeCompare(getLastMovementDate(first)),
+    )
+    .slice(0, PREVIEW_PRODUCT_COUNT);
+}
+
+export function listMovementEntries(balance: StockBalance): MovementEntry[] {
+  const entries: MovementEntry[] = [];
+  let remainingQuantity = balance.closingQuantity;
+  for (const movement of balance.movements) {
+    entries.push({ ...movement, remainingQuantity });
+    remainingQuantity -= movement.quantity;
+  }
+  return entries;
+}
+
+export function formatMovementDetails(
+  { record }: StockMovement,
+  { t, formatShortDate }: Localization,
+  today: LocalDate,
+): string {
+  const date = formatShortDate(record.date, today);
+  if (record.type === "purchase") {
+    return joinDetails(date, record.supplier);
+  }
+  const { plots } = record.snapshot;
+  return joinDetails(
+    date,
+    plots.length === 1 ? plots[0]?.name : t("terms.count.plots", { count: plots.length }),
+  );
+}
+
+function getLastMovementDate(balance: StockBalance): string {
+  return balance.movements[0]?.record.date ?? "";
+}
