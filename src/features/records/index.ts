@@ -1,3 +1,4 @@
+export { formatPlotSummary } from "./application/application-texts";
 export { RecordListScreen } from "./list/record-list-screen";
 export { RecordRow } from "./list/record-row";
 export { NewRecordScreen } from "./new-record-screen";
