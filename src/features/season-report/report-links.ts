@@ -22,8 +22,8 @@ export function createFieldHref(id: string, field: LinkedField): Href {
   };
 }
 
-export function createRecordHref(id: string): Href {
-  return { pathname: "/records/[id]", params: { id } };
+export function createRecordHref(recordId: string): Href {
+  return { pathname: "/records/[recordId]", params: { recordId } };
 }
 
 export function createPurchaseHref(productId?: string): Href {

@@ -12,7 +12,7 @@ import {
   createProductStockHref,
   createRecordHref,
 } from "../report-links";
-import { formatQuantity } from "../stock/stock-view";
+import { formatProductQuantity } from "../stock/stock-view";
 
 export type FindingView = {
   readonly subject: string;
@@ -97,7 +97,7 @@ export function createFindingView(
       const { product, closingQuantity } = finding.balance;
       return {
         subject: product.name,
-        details: formatQuantity(-closingQuantity, product, localization),
+        details: formatProductQuantity(-closingQuantity, product, localization),
         href: createProductStockHref(product),
       };
     }

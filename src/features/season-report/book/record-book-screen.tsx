@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { sumAreaHa } from "@/domain/amounts";
 import { RECORD_TYPES } from "@/domain/record";
-import { buildRecordBook } from "@/exchange/record-book/record-book";
+import { buildRecordBook } from "@/exchange/record-book/build-record-book";
 import { SeasonSelector, useShareFile } from "@/features/shell";
 import { useLocalization } from "@/i18n/use-localization";
 import { useServices } from "@/services/services-context";

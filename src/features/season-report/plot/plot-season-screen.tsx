@@ -17,7 +17,7 @@ import { PlotHeading } from "./plot-heading";
 import { PlotSummary } from "./plot-summary";
 
 export function PlotSeasonScreen(): ReactElement {
-  const { t, formatDate } = useLocalization();
+  const { t } = useLocalization();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { book, season } = useReportScope();
   const plotId = getPrimaryPlotId(id, book.masterData);
@@ -27,25 +27,20 @@ export function PlotSeasonScreen(): ReactElement {
     return <NotFoundScreen />;
   }
   const records = totals?.records ?? [];
-  const monthNames = records.map((record) => formatDate(record.date, "month"));
   return (
     <Screen>
       <ScreenHeader actions={<SeasonSelector />} />
       <ReportList
         data={records}
         keyExtractor={(record) => record.id}
-        renderItem={({ item, index }) => (
-          <>
-            {monthNames[index] !== monthNames[index - 1] && (
-              <SectionHeader title={formatDate(item.date, "month")} />
-            )}
-            <RecordRow record={item} />
-          </>
-        )}
+        renderItem={({ item }) => <RecordRow record={item} />}
         ListHeaderComponent={
           <>
             <PlotHeading plot={plot} />
             {totals && <PlotSummary totals={totals} />}
+            {records.length > 0 && (
+              <SectionHeader title={t("terms.count.entries", { count: records.length })} />
+            )}
           </>
         }
         ListEmptyComponent={

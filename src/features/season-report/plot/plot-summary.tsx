@@ -10,7 +10,7 @@ import { SectionHeader } from "@/ui/section-header";
 import { StatisticsCard } from "@/ui/statistics-card";
 
 import { RowQuantity } from "../row-quantity";
-import { formatQuantity } from "../stock/stock-view";
+import { formatProductQuantity } from "../stock/stock-view";
 import { useReportScope } from "../use-season-report";
 import { CopperCard } from "./copper-card";
 import { TimelineCard } from "./timeline-card";
@@ -73,7 +73,7 @@ function ProductUseRow({
         count: applicationCount,
         date: formatDate(lastDate, "dayMonth"),
       })}
-      trailing={<RowQuantity value={formatQuantity(amountPerHa, product, localization)} />}
+      trailing={<RowQuantity value={formatProductQuantity(amountPerHa, product, localization)} />}
     />
   );
 }

@@ -2,9 +2,10 @@ import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import type { LocalDate } from "@/domain/local-date";
 import { createStockBalance, isPurchasable } from "@/domain/season-report/stock";
+import { formatPlotSummary } from "@/features/records";
 import { NotFoundScreen, SeasonSelector } from "@/features/shell";
+import { joinDetails } from "@/i18n/localization";
 import { useLocalization } from "@/i18n/use-localization";
 import { Button } from "@/ui/button";
 import { ListRow } from "@/ui/list-row";
@@ -18,17 +19,12 @@ import { ReportNote } from "../report-note";
 import { RowQuantity } from "../row-quantity";
 import { useReportScope, useStock } from "../use-season-report";
 import { ProductStockSummary } from "./product-stock-summary";
-import {
-  formatMovementDetails,
-  formatQuantity,
-  listMovementEntries,
-  type MovementEntry,
-} from "./stock-view";
+import { formatProductQuantity, listMovementEntries, type MovementEntry } from "./stock-view";
 
 export function ProductStockScreen(): ReactElement {
   const { t } = useLocalization();
   const { id, unit } = useLocalSearchParams<{ id: string; unit: string }>();
-  const { book, season, today } = useReportScope();
+  const { book, season } = useReportScope();
   const currentProduct = book.masterData.products.get(id);
   const balance =
     useStock().find(({ product }) => product.id === id && product.unit === unit) ??
@@ -42,7 +38,7 @@ export function ProductStockScreen(): ReactElement {
       <ReportList
         data={listMovementEntries(balance)}
         keyExtractor={({ record }) => record.id}
-        renderItem={({ item }) => <MovementRow entry={item} today={today} />}
+        renderItem={({ item }) => <MovementRow entry={item} />}
         ListHeaderComponent={<ProductStockSummary balance={balance} />}
         ListEmptyComponent={<ReportNote text={t("seasonReport.stock.noMovements", { season })} />}
       />
@@ -59,23 +55,24 @@ export function ProductStockScreen(): ReactElement {
   );
 }
 
-type MovementRowProps = { readonly entry: MovementEntry; readonly today: LocalDate };
-
-function MovementRow({ entry, today }: MovementRowProps): ReactElement {
+function MovementRow({ entry }: { readonly entry: MovementEntry }): ReactElement {
   const localization = useLocalization();
-  const { t } = localization;
+  const { t, formatDate } = localization;
   const { record, product, quantity, remainingQuantity } = entry;
   const isPurchase = record.type === "purchase";
   return (
     <ListRow
       title={t(`terms.recordType.${record.type}`)}
-      subtitle={formatMovementDetails(entry, localization, today)}
+      subtitle={joinDetails(
+        formatDate(record.date, "dayMonth"),
+        isPurchase ? record.supplier : formatPlotSummary(record.snapshot.plots, localization),
+      )}
       trailing={
         <RowQuantity
-          value={`${isPurchase ? "+" : ""}${formatQuantity(quantity, product, localization)}`}
+          value={`${isPurchase ? "+" : ""}${formatProductQuantity(quantity, product, localization)}`}
           color={isPurchase ? "success" : "textPrimary"}
           caption={t("seasonReport.stock.remaining", {
-            quantity: formatQuantity(remainingQuantity, product, localization),
+            quantity: formatProductQuantity(remainingQuantity, product, localization),
           })}
         />
       }

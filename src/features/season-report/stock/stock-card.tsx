@@ -7,7 +7,7 @@ import { Text } from "@/ui/text";
 
 import { SummaryCard, SummaryLine } from "../summary-card";
 import { useReportScope, useStock } from "../use-season-report";
-import { formatQuantity, pickPreviewBalances } from "./stock-view";
+import { formatProductQuantity, pickPreviewBalances } from "./stock-view";
 
 export function StockCard(): ReactElement | null {
   const localization = useLocalization();
@@ -30,12 +30,12 @@ export function StockCard(): ReactElement | null {
             <Badge
               tone="warning"
               label={t("seasonReport.stock.shortfall", {
-                quantity: formatQuantity(-closingQuantity, product, localization),
+                quantity: formatProductQuantity(-closingQuantity, product, localization),
               })}
             />
           ) : (
             <Text color="textSecondary">
-              {formatQuantity(closingQuantity, product, localization)}
+              {formatProductQuantity(closingQuantity, product, localization)}
             </Text>
           )}
         </SummaryLine>

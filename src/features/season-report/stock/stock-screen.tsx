@@ -20,7 +20,7 @@ import { SearchableReportList } from "../report-list";
 import { ReportNote } from "../report-note";
 import { RowQuantity } from "../row-quantity";
 import { useStock } from "../use-season-report";
-import { formatQuantity } from "./stock-view";
+import { formatProductQuantity } from "./stock-view";
 
 export function StockScreen(): ReactElement {
   const { t } = useLocalization();
@@ -72,7 +72,9 @@ function StockRow({ balance }: { readonly balance: StockBalance }): ReactElement
               used: formatNumber(usedQuantity),
             })
       }
-      trailing={<RowQuantity value={formatQuantity(closingQuantity, product, localization)} />}
+      trailing={
+        <RowQuantity value={formatProductQuantity(closingQuantity, product, localization)} />
+      }
       hasChevron
       onPress={() => router.navigate(createProductStockHref(product))}
     >

@@ -1,6 +1,5 @@
-import type { LocalDate } from "@/domain/local-date";
 import type { StockBalance, StockMovement, StockProduct } from "@/domain/season-report/stock";
-import { joinDetails, type Localization } from "@/i18n/localization";
+import type { Localization } from "@/i18n/localization";
 
 const PREVIEW_PRODUCT_COUNT = 3;
 
@@ -10,7 +9,7 @@ export type MovementEntry = StockMovement & {
 };
 
 /** "4.2 kg" or "−4.2 kg" */
-export function formatQuantity(
+export function formatProductQuantity(
   quantity: number,
   { unit }: StockProduct,
   { formatNumber }: Localization,
@@ -37,22 +36,6 @@ export function listMovementEntries(balance: StockBalance): MovementEntry[] {
     remainingQuantity -= movement.quantity;
   }
   return entries;
-}
-
-export function formatMovementDetails(
-  { record }: StockMovement,
-  { t, formatShortDate }: Localization,
-  today: LocalDate,
-): string {
-  const date = formatShortDate(record.date, today);
-  if (record.type === "purchase") {
-    return joinDetails(date, record.supplier);
-  }
-  const { plots } = record.snapshot;
-  return joinDetails(
-    date,
-    plots.length === 1 ? plots[0]?.name : t("terms.count.plots", { count: plots.length }),
-  );
 }
 
 function getLastMovementDate(balance: StockBalance): string {
