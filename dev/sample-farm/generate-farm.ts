@@ -53,7 +53,10 @@ export function generateFarm({
       areaHa: random.pickInteger(20, 250) / 100,
       parcelNo: String(100 + index),
     })),
-    products: repeatItems(LINDEN_MASTER_DATA.products, productCount),
+    products: repeatItems(LINDEN_MASTER_DATA.products, productCount).map((product) => ({
+      ...product,
+      openingStock: 150,
+    })),
     operators: deviceLabels.map((_, index) => ({
       ...IMPORTED_ITEM,
       id: `O${index + 1}`,

@@ -13,11 +13,12 @@ import {
 import { SPRAYS } from "./linden-treatments";
 import type { SeededRandom } from "./seeded-random";
 
-/** Each type's share of a season's records, and the zero-based days of the year that it spans. */
+/** Shares of a season's records, and the zero-based days of the year that they span. */
 const RECORD_MIX = [
   { type: "purchase", share: 0.12, firstDay: 30, lastDay: 200 },
   { type: "fertilization", share: 0.1, firstDay: 70, lastDay: 180 },
-  { type: "spray", share: 0.58, firstDay: 70, lastDay: 215 },
+  { type: "spray", share: 0.55, firstDay: 70, lastDay: 215 },
+  { type: "spray", share: 0.03, firstDay: 285, lastDay: 310 },
   { type: "harvestDelivery", share: 0.2, firstDay: 235, lastDay: 295 },
 ] as const;
 
@@ -88,15 +89,17 @@ function createRecordGenerators({
         operator: random.pickItem(masterData.operators),
       });
     },
-    harvestDelivery: (fields, serialNo) =>
-      buildHarvestDelivery({
+    harvestDelivery: (fields, serialNo) => {
+      const plot = random.pickItem(masterData.plots);
+      return buildHarvestDelivery({
         ...fields,
-        plot: random.pickItem(masterData.plots),
+        plot,
         noteNo: String(serialNo).padStart(4, "0"),
         receiver: random.pickItem(["Coop A", "Coop B"]),
-        quantityKg: random.pickInteger(200, 1200) * 10,
+        quantityKg: Math.round(plot.areaHa * random.pickInteger(3000, 15_000)),
         containers: random.pickInteger(6, 40),
-      }),
+      });
+    },
     purchase: (fields, serialNo) =>
       buildPurchase({
         ...fields,

@@ -3,7 +3,7 @@ import { router, type Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/theme/tokens";
+import { spacing, type ColorName } from "@/theme/tokens";
 import { Card } from "@/ui/card";
 import { Icon } from "@/ui/icon";
 import { PageSection } from "@/ui/page-section";
@@ -41,13 +41,17 @@ export function SummaryCard({ title, href, caption, children }: SummaryCardProps
   );
 }
 
-type SummaryLineProps = { readonly label: string; readonly children: ReactNode };
+type SummaryLineProps = {
+  readonly label: string;
+  readonly labelColor?: ColorName;
+  readonly children: ReactNode;
+};
 
 /** A label and its value. The value moves below the label if both do not fit. */
-export function SummaryLine({ label, children }: SummaryLineProps): ReactElement {
+export function SummaryLine({ label, labelColor, children }: SummaryLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <Text numberOfLines={2} style={styles.label}>
+      <Text color={labelColor} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       {children}

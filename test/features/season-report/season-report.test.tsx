@@ -57,7 +57,7 @@ describe("stock", () => {
     await pressButton(/1 product in stock/);
     await pressButton(/Captan 80 WG/);
 
-    expect(screen.getByLabelText("Stock kg: 17.84")).toBeOnTheScreen();
+    expect(screen.getByText("17.84 kg")).toBeOnTheScreen();
     expect(screen.getByText("+20 kg")).toBeOnTheScreen();
     expect(screen.getByText("−2.16 kg")).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe("stock", () => {
     await fillField(/^Opening stock/, "5");
     await pressButton(/^Save/);
 
-    expect(screen.getByLabelText("Stock kg: 2.84")).toBeOnTheScreen();
+    expect(screen.getByText("2.84 kg")).toBeOnTheScreen();
     expect(screen.queryByText("More used than bought")).toBeNull();
   });
 

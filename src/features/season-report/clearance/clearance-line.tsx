@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { LocalDate } from "@/domain/local-date";
 import type { HarvestClearance } from "@/domain/season-report/harvest-clearance";
 import { useLocalization } from "@/i18n/use-localization";
-import { spacing } from "@/theme/tokens";
+import { spacing, type ColorName } from "@/theme/tokens";
 import { ProgressBar } from "@/ui/progress-bar";
 import { Text } from "@/ui/text";
 
@@ -14,24 +14,29 @@ import { calculateElapsedFraction, formatRemainingTime } from "./clearance-view"
 
 type ClearanceLineProps = {
   readonly label: string;
+  readonly labelColor?: ColorName;
   readonly clearance: HarvestClearance;
   readonly today: LocalDate;
 };
 
 /** Shows a countdown only if its end is certain, and a badge otherwise. */
-export function ClearanceLine({ label, clearance, today }: ClearanceLineProps): ReactElement {
+export function ClearanceLine({
+  clearance,
+  today,
+  ...labelProps
+}: ClearanceLineProps): ReactElement {
   const localization = useLocalization();
   const { status, runningPeriod } = clearance;
   if (status === "unknown" || runningPeriod === undefined) {
     return (
-      <SummaryLine label={label}>
+      <SummaryLine {...labelProps}>
         <ClearanceBadge clearance={clearance} today={today} />
       </SummaryLine>
     );
   }
   return (
     <View style={styles.countdown}>
-      <SummaryLine label={label}>
+      <SummaryLine {...labelProps}>
         <Text color="textSecondary">{formatRemainingTime(runningPeriod, localization, today)}</Text>
       </SummaryLine>
       <ProgressBar

@@ -18,6 +18,7 @@ import { NoPlots } from "../no-plots";
 import { SearchableReportList } from "../report-list";
 import { ReportNote } from "../report-note";
 import { useHarvestClearances, useReportScope } from "../use-season-report";
+import { ClearanceBadge } from "./clearance-badge";
 import { ClearanceLine } from "./clearance-line";
 import {
   createClearanceHref,
@@ -66,15 +67,27 @@ type ClearanceRowProps = { readonly clearance: HarvestClearance; readonly today:
 
 function ClearanceRow({ clearance, today }: ClearanceRowProps): ReactElement {
   const localization = useLocalization();
-  const { plot } = clearance;
+  const { plot, status } = clearance;
+  const variety = plot.variety || localization.formatCrop(plot);
+  const rowProps = {
+    title: plot.name,
+    hasChevron: true,
+    onPress: () => router.navigate(createClearanceHref(clearance)),
+  };
+  if (status === "clear") {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={variety}
+        trailing={<ClearanceBadge clearance={clearance} today={today} />}
+      />
+    );
+  }
   return (
-    <ListRow
-      title={plot.name}
-      hasChevron
-      onPress={() => router.navigate(createClearanceHref(clearance))}
-    >
+    <ListRow {...rowProps}>
       <ClearanceLine
-        label={plot.variety || localization.formatCrop(plot)}
+        label={variety}
+        labelColor="textSecondary"
         clearance={clearance}
         today={today}
       />

@@ -6,15 +6,12 @@ import { MAX_FONT_SCALE, spacing, typography } from "@/theme/tokens";
 import { Card } from "@/ui/card";
 import { Text } from "@/ui/text";
 
-import { AXIS_INSET, TIMELINE_LANES, TimelinePlotArea } from "./timeline-plot-area";
+import { AXIS_INSET, LANE_HEIGHT, TIMELINE_LANES, TimelineLanes } from "./timeline-lanes";
 import { createTimelineView, type TimelineInput } from "./timeline-view";
 
 /** A narrower month shows only its initial. */
-const MIN_MONTH_LABEL_WIDTH = 26;
+const MIN_MONTH_LABEL_WIDTH = 28;
 const TODAY_LABEL_WIDTH = 96;
-
-/** Fits a lane label at the largest font scale. */
-const LANE_HEIGHT = typography.caption.lineHeight * MAX_FONT_SCALE;
 
 export function TimelineCard(props: TimelineInput): ReactElement {
   const localization = useLocalization();
@@ -23,10 +20,11 @@ export function TimelineCard(props: TimelineInput): ReactElement {
   const [width, setWidth] = useState(0);
   const view = createTimelineView(props, localization);
   const { monthLabels, todayPosition } = view;
+  const axisLabelHeight = typography.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const hasWideMonths = width / monthLabels.length >= MIN_MONTH_LABEL_WIDTH * fontScale;
   return (
     <Card accessible role="img" aria-label={view.description} style={styles.card}>
-      <View>
+      <View style={{ marginBottom: axisLabelHeight }}>
         {TIMELINE_LANES.map((lane) => (
           <View key={lane} style={styles.laneLabel}>
             <Text variant="caption" color="textSecondary">
@@ -36,23 +34,31 @@ export function TimelineCard(props: TimelineInput): ReactElement {
         ))}
       </View>
       <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        {todayPosition !== undefined && (
+          <View style={styles.axis}>
+            <Text
+              variant="caption"
+              weight="medium"
+              style={[styles.todayLabel, { left: `${todayPosition * 100}%` }]}
+            >
+              {t("common.today")}
+            </Text>
+          </View>
+        )}
+        <TimelineLanes view={view} width={width} />
         <View style={styles.axis}>
           {monthLabels.map((label) => (
-            <Text key={label} variant="caption" color="textSecondary" style={styles.monthLabel}>
+            <Text
+              key={label}
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              style={styles.monthLabel}
+            >
               {hasWideMonths ? label : label.charAt(0)}
             </Text>
           ))}
-        </View>
-        <TimelinePlotArea view={view} width={width} laneHeight={LANE_HEIGHT} />
-        <View style={styles.axis}>
-          {/* The line is kept without a label too, so the lanes stay centred on their labels. */}
-          <Text
-            variant="caption"
-            weight="medium"
-            style={[styles.todayLabel, { left: `${(todayPosition ?? 0) * 100}%` }]}
-          >
-            {todayPosition === undefined ? "\u00A0" : t("common.today")}
-          </Text>
         </View>
       </View>
     </Card>
@@ -62,7 +68,7 @@ export function TimelineCard(props: TimelineInput): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-end",
     gap: spacing.sm,
     paddingVertical: spacing.md,
     overflow: "hidden",

@@ -1,34 +1,32 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { StockBalance } from "@/domain/season-report/stock";
 import { useLocalization } from "@/i18n/use-localization";
+import { spacing } from "@/theme/tokens";
 import { Button } from "@/ui/button";
+import { Card } from "@/ui/card";
+import { Divider } from "@/ui/divider";
 import { Notice } from "@/ui/notice";
 import { PageSection } from "@/ui/page-section";
 import { SectionHeader } from "@/ui/section-header";
-import { StatisticsCard } from "@/ui/statistics-card";
+import { Text } from "@/ui/text";
 
 import { createFieldHref } from "../report-links";
+import { SummaryLine } from "../summary-card";
+import { useReportScope } from "../use-season-report";
+import { formatProductQuantity } from "./stock-view";
 
-const FIGURE_NAMES = ["opening", "purchased", "used", "closing"] as const;
+const TERM_NAMES = ["openingQuantity", "purchasedQuantity", "usedQuantity"] as const;
 
 export function ProductStockSummary({ balance }: { readonly balance: StockBalance }): ReactElement {
-  const { t, formatNumber } = useLocalization();
-  const { id, unit } = balance.product;
-  const statistics = FIGURE_NAMES.map((name) => {
-    const quantity = balance[`${name}Quantity`];
-    return {
-      label: t(`seasonReport.stock.figures.${name}`, { unit }),
-      value: formatNumber(quantity),
-      isZero: quantity === 0,
-    };
-  });
+  const { t } = useLocalization();
   return (
     <>
       <PageSection>
-        <StatisticsCard statistics={statistics} />
+        <BalanceCard balance={balance} />
         {balance.hasShortfall && (
           <Notice
             tone="warning"
@@ -40,10 +38,41 @@ export function ProductStockSummary({ balance }: { readonly balance: StockBalanc
         <Button
           variant="secondary"
           label={t("seasonReport.stock.setOpeningStock")}
-          onPress={() => router.navigate(createFieldHref(id, "openingStock"))}
+          onPress={() => router.navigate(createFieldHref(balance.product.id, "openingStock"))}
         />
       </PageSection>
       <SectionHeader title={t("seasonReport.stock.movements")} />
     </>
   );
 }
+
+function BalanceCard({ balance }: { readonly balance: StockBalance }): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { season, isPastSeason } = useReportScope();
+  const { product, closingQuantity } = balance;
+  return (
+    <Card style={styles.card}>
+      <View accessible>
+        <Text variant="headline" weight="medium">
+          {formatProductQuantity(closingQuantity, product, localization)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {isPastSeason
+            ? t("seasonReport.stock.atSeasonEnd", { season })
+            : t("seasonReport.stock.title")}
+        </Text>
+      </View>
+      <Divider />
+      {TERM_NAMES.map((name) => (
+        <SummaryLine key={name} label={t(`seasonReport.stock.figures.${name}`, { season })}>
+          <Text color="textSecondary">
+            {formatProductQuantity(balance[name], product, localization)}
+          </Text>
+        </SummaryLine>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

@@ -34,7 +34,7 @@ export const seasonReport: typeof english = {
   findings: {
     earlyDelivery: {
       title: "Lieferung in der Wartezeit",
-      details: "{{date}} · {{product}} erlaubt die Ernte ab {{earliestDate}}",
+      details: "Geliefert am {{date}}, erntefrei ab {{earliestDate}} · {{product}}",
       advice:
         "Prüfen Sie Datum und Anlage von Lieferung und Spritzung. Stimmen sie, verständigen Sie den Abnehmer.",
     },
@@ -159,10 +159,9 @@ export const seasonReport: typeof english = {
     addPurchase: "Einkauf eintragen",
     setOpeningStock: "Anfangsbestand festlegen",
     figures: {
-      opening: "Übertrag {{unit}}",
-      purchased: "Zugang {{unit}}",
-      used: "Abgang {{unit}}",
-      closing: "Bestand {{unit}}",
+      openingQuantity: "Stand Anfang {{season}}",
+      purchasedQuantity: "Gekauft",
+      usedQuantity: "Verbraucht",
     },
     movements: "Bewegungen",
     noMovements: "{{season}} wurde nichts gekauft oder verbraucht.",

@@ -32,7 +32,7 @@ export const seasonReport = {
   findings: {
     earlyDelivery: {
       title: "Delivery in a waiting period",
-      details: "{{date}} · {{product}} allows harvest from {{earliestDate}}",
+      details: "Delivered {{date}}, clear from {{earliestDate}} · {{product}}",
       advice:
         "Check the date and plot of the delivery and the spray. If they are right, tell the receiver.",
     },
@@ -153,10 +153,9 @@ export const seasonReport = {
     addPurchase: "Add purchase",
     setOpeningStock: "Set opening stock",
     figures: {
-      opening: "Start {{unit}}",
-      purchased: "Bought {{unit}}",
-      used: "Used {{unit}}",
-      closing: "Stock {{unit}}",
+      openingQuantity: "At the start of {{season}}",
+      purchasedQuantity: "Bought",
+      usedQuantity: "Used",
     },
     movements: "Movements",
     noMovements: "Nothing was bought or used in {{season}}.",

@@ -35,7 +35,7 @@ export const seasonReport: typeof english = {
   findings: {
     earlyDelivery: {
       title: "Conferimento durante la carenza",
-      details: "{{date}} · {{product}} consente la raccolta dal {{earliestDate}}",
+      details: "Conferito il {{date}}, raccoglibile dal {{earliestDate}} · {{product}}",
       advice:
         "Controlla data e appezzamento del conferimento e del trattamento. Se sono corretti, avvisa il destinatario.",
     },
@@ -158,10 +158,9 @@ export const seasonReport: typeof english = {
     addPurchase: "Aggiungi acquisto",
     setOpeningStock: "Imposta la giacenza iniziale",
     figures: {
-      opening: "Riporto {{unit}}",
-      purchased: "Carico {{unit}}",
-      used: "Scarico {{unit}}",
-      closing: "Saldo {{unit}}",
+      openingQuantity: "All’inizio del {{season}}",
+      purchasedQuantity: "Acquistato",
+      usedQuantity: "Usato",
     },
     movements: "Movimenti",
     noMovements: "Nessun acquisto o impiego nel {{season}}.",

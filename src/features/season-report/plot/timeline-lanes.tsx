@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import Svg, { Circle, Line, Path, Rect } from "react-native-svg";
 
 import type { PlotRecord } from "@/domain/season-report/plot-records";
-import { radii } from "@/theme/tokens";
+import { MAX_FONT_SCALE, radii, typography } from "@/theme/tokens";
 import { useColors } from "@/theme/use-theme";
 
 import type { TimelineView } from "./timeline-view";
@@ -13,21 +13,23 @@ export const TIMELINE_LANES = ["fertilization", "spray", "waiting", "harvestDeli
 /** The margin at both ends of the axis, which keeps a mark on the first or last day whole. */
 export const AXIS_INSET = 6;
 
+/** Fits a lane label at the largest font scale. */
+export const LANE_HEIGHT = typography.caption.lineHeight * MAX_FONT_SCALE;
+
 const SPAN_HEIGHT = 14;
 
-type TimelinePlotAreaProps = {
+type TimelineLanesProps = {
   readonly view: TimelineView;
   readonly width: number;
-  readonly laneHeight: number;
 };
 
-export function TimelinePlotArea({ view, width, laneHeight }: TimelinePlotAreaProps): ReactElement {
+export function TimelineLanes({ view, width }: TimelineLanesProps): ReactElement {
   const colors = useColors();
-  const height = TIMELINE_LANES.length * laneHeight;
+  const height = TIMELINE_LANES.length * LANE_HEIGHT;
   const getX = (position: number): number =>
     AXIS_INSET + position * Math.max(width - 2 * AXIS_INSET, 0);
   const getY = (lane: (typeof TIMELINE_LANES)[number]): number =>
-    (TIMELINE_LANES.indexOf(lane) + 0.5) * laneHeight;
+    (TIMELINE_LANES.indexOf(lane) + 0.5) * LANE_HEIGHT;
   return (
     <Svg width={width} height={height}>
       {TIMELINE_LANES.map((lane) => (
@@ -73,24 +75,13 @@ type RecordMarkProps = {
 
 function RecordMark({ type, x, y }: RecordMarkProps): ReactElement {
   const colors = useColors();
-  // The outline separates marks that overlap.
-  const outline = { stroke: colors.background, strokeWidth: 1 };
   switch (type) {
     case "spray":
-      return <Circle {...outline} cx={x} cy={y} r={4} fill={colors.textPrimary} />;
+      // The outline separates sprays that are only days apart.
+      return <Circle stroke={colors.background} cx={x} cy={y} r={4} fill={colors.textPrimary} />;
     case "fertilization":
-      return (
-        <Rect
-          {...outline}
-          x={x - 4.5}
-          y={y - 4.5}
-          width={9}
-          height={9}
-          rx={2}
-          fill={colors.success}
-        />
-      );
+      return <Rect x={x - 4.5} y={y - 4.5} width={9} height={9} rx={2} fill={colors.success} />;
     case "harvestDelivery":
-      return <Path {...outline} d={`M${x} ${y - 6}l6 6-6 6-6-6z`} fill={colors.info} />;
+      return <Path d={`M${x} ${y - 6}l6 6-6 6-6-6z`} fill={colors.info} />;
   }
 }
