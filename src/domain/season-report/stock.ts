@@ -48,6 +48,7 @@ export function calculateStock(book: FarmBook, season: number): StockBalance[] {
     ),
     (movement) => createProductUnitKey(movement.product),
   );
+  // Adds the products and units that first occur in `season`.
   for (const [key, [{ product }]] of movementsByKey) {
     carriedStock.set(key, { product, quantity: carriedStock.get(key)?.quantity ?? 0 });
   }

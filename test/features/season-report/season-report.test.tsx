@@ -43,6 +43,20 @@ describe("harvest clearance", () => {
     expect(row).not.toHaveTextContent(/in 12 days/);
   });
 
+  test("the card shows a change that was saved while it was hidden", async () => {
+    await renderApp({ ...AUDIT_FINDINGS_SEED, initialUrl: "/harvest" });
+
+    await pressButton(/clear to harvest/);
+    await pressButton(/Add the waiting period/);
+    await fillField(/^Waiting period(?!.*wine)/, "60");
+    await pressButton(/^Save/);
+    await pressButton("Back");
+
+    expect(screen.getByRole("button", { name: /clear to harvest/ })).toHaveTextContent(
+      /Mill Field18 Sep/,
+    );
+  });
+
   test("a farm without sprays has no card", async () => {
     await renderApp({ initialUrl: "/harvest" });
 
@@ -80,6 +94,14 @@ describe("stock", () => {
     await pressButton("Add purchase");
 
     expect(screen.getByRole("button", { name: /^Product: Captan 80 WG/ })).toBeOnTheScreen();
+  });
+
+  test("an empty stock leads to a blank purchase form", async () => {
+    await renderApp({ initialUrl: "/stock" });
+
+    await pressButton("Add purchase");
+
+    expect(screen).toHavePathnameWithParams("/records/new?type=purchase");
   });
 });
 

@@ -14,7 +14,7 @@ import {
   pickPreviewClearances,
 } from "./clearance-view";
 
-/** Clearance describes today, so a past season has no card. Nor has a farm without recent sprays. */
+/** Renders nothing for a past season, because clearance describes today, or without recent sprays. */
 export function HarvestClearanceCard(): ReactElement | null {
   const localization = useLocalization();
   const { book, season, today, isPastSeason } = useReportScope();
