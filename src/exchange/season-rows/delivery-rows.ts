@@ -16,8 +16,7 @@ export type DeliveryRow = {
 export function listDeliveryRows(book: FarmBook, season: number): DeliveryRow[] {
   return listRecordsOldestFirst(book, "harvestDelivery", season).map((record) => {
     const plot = resolvePlot(record, record.plotId, book.masterData);
-    const restrictions = findHarvestRestrictions(book, plot, record.date);
-    const restriction = restrictions.find(({ status }) => status === "waiting") ?? restrictions[0];
+    const [restriction] = findHarvestRestrictions(book, plot, record.date);
     return { record, plot, restriction };
   });
 }
