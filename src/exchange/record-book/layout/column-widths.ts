@@ -2,10 +2,10 @@ import { sumBy } from "@/domain/collections";
 import { roundDecimal } from "@/domain/decimal";
 
 import { isTextColumn, type Table } from "./table";
-import { CELL_PADDING_WIDTH, PAGE_WIDTH } from "./text-metrics";
+import { PAGE_WIDTH } from "./text-metrics";
 
-/** The decimal separator and the format's right padding together. */
-const NUMBER_PUNCTUATION_WIDTH = 1.1;
+/** The padding of the cell and of the number format together. */
+const NUMBER_PADDING_WIDTH = 1.5;
 
 /**
  * Returns widths that add up to `PAGE_WIDTH`. A number cannot wrap and prints as "###" if it does
@@ -28,13 +28,15 @@ export function calculateColumnWidths(table: Table): number[] {
 }
 
 function measureNumbers(table: Table, columnIndex: number, format = ""): number {
-  let maxIntegerLength = 0;
+  // The General format has no fixed decimals and shows every digit.
+  const decimalCount = /\.([0#]+)/.exec(format)?.[1]?.length;
+  let maxLength = 0;
   for (const row of table.bodyRows) {
     const value = row[columnIndex]?.value;
     if (typeof value === "number") {
-      maxIntegerLength = Math.max(maxIntegerLength, value.toFixed(0).length);
+      const text = decimalCount === undefined ? String(value) : value.toFixed(decimalCount);
+      maxLength = Math.max(maxLength, text.length);
     }
   }
-  const decimalCount = /\.([0#]+)/.exec(format)?.[1]?.length ?? 0;
-  return maxIntegerLength + decimalCount + NUMBER_PUNCTUATION_WIDTH + CELL_PADDING_WIDTH;
+  return maxLength + NUMBER_PADDING_WIDTH;
 }

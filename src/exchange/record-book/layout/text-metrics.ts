@@ -12,7 +12,7 @@ export const BODY_FONT_SIZE = 8;
 export const PAGE_WIDTH = 176;
 
 /** The left and right padding of a cell together, in column width units. */
-export const CELL_PADDING_WIDTH = 0.9;
+const CELL_PADDING_WIDTH = 0.9;
 
 /** One indent level is three spaces. */
 const INDENT_WIDTH = 1.5;
