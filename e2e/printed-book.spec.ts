@@ -146,6 +146,14 @@ for (const { farmName, language, writeBook } of BOOKS) {
       expect([...cellTokens].filter((token) => !printedTokens.has(token))).toEqual([]);
     });
 
+    test("registration and delivery note numbers keep their leading zeros", () => {
+      const printedWords = book.pages.flatMap((page) => page.text.split(" "));
+
+      expect(printedWords).toEqual(
+        expect.arrayContaining([expect.stringMatching(/^0900\d$/), "0457"]),
+      );
+    });
+
     test("no number is too wide for its column", () => {
       expect(book.pages.map((page) => page.text).join()).not.toContain("##");
     });

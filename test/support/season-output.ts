@@ -41,7 +41,12 @@ export function openWorkbook(bytes: Uint8Array) {
   /** Returns each cell's displayed text. */
   function readRows(sheetName: string) {
     return utils
-      .sheet_to_json<string[]>(sheets[sheetName], { header: 1, raw: false, blankrows: false })
+      .sheet_to_json<string[]>(sheets[sheetName], {
+        header: 1,
+        raw: false,
+        blankrows: false,
+        defval: "",
+      })
       .map((row) => row.map((text) => text.trim()));
   }
 
@@ -49,9 +54,7 @@ export function openWorkbook(bytes: Uint8Array) {
   function readTable(sheetName: string) {
     const [headers, ...rows] = readRows(sheetName).slice(TABLE_HEADER_ROW_INDEX);
     return rows.map((row) =>
-      Object.fromEntries(
-        headers.flatMap((header, index) => [[header.replace("\n", " "), row[index]]]),
-      ),
+      Object.fromEntries(headers.map((header, index) => [header.replace("\n", " "), row[index]])),
     );
   }
 

@@ -29,6 +29,12 @@ const PRINT_ELEMENTS = [
   '<printOptions horizontalCentered="1"/>',
 ];
 
+/** Column widths are relative to the font of the Normal style, which write-excel-file omits. */
+const NORMAL_STYLE_ELEMENTS = [
+  '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>',
+  '<cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>',
+];
+
 /** Prints each sheet centered and one page wide, and repeats its frozen rows on every page. */
 export const printSetupFeature: Feature<FileContent | string> = {
   files: {
@@ -40,7 +46,12 @@ export const printSetupFeature: Feature<FileContent | string> = {
           }
           return tagName === "pageMargins" ? PAGE_MARGINS : attributes;
         },
-        transform: (xml) => PRINT_ELEMENTS.reduce(insertWorksheetElement, xml),
+        transform: (xml) =>
+          insertElements(xml, "xl/worksheets/sheet{id}.xml", "worksheet", PRINT_ELEMENTS),
+      },
+      "xl/styles.xml": {
+        transform: (xml) =>
+          insertElements(xml, "xl/styles.xml", "styleSheet", NORMAL_STYLE_ELEMENTS),
       },
       "xl/workbook.xml": {
         transformElementContent: (tagName, content, _index, sheets) =>
@@ -61,12 +72,16 @@ export function createFooterSections(footer: PageFooter): PrintedPageHeaderFoote
 }
 
 /** Excel reports a file as corrupt if its elements are not in schema order. */
-function insertWorksheetElement(xml: string, elementMarkup: string): string {
-  return insertElementMarkupAccordingToOrderOfSiblings(
+function insertElements(
+  xml: string,
+  partPath: "xl/styles.xml" | "xl/worksheets/sheet{id}.xml",
+  rootTagName: string,
+  elements: readonly string[],
+): string {
+  return elements.reduce(
+    (result, element) =>
+      insertElementMarkupAccordingToOrderOfSiblings(result, partPath, rootTagName, element),
     xml,
-    "xl/worksheets/sheet{id}.xml",
-    "worksheet",
-    elementMarkup,
   );
 }
 

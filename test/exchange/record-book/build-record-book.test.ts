@@ -75,7 +75,7 @@ test("a plot that was replanted later is listed as the season knew it", async ()
   const workbook = await openRecordBook([createSpray()], { masterData: { plots } });
 
   expect(workbook.readTable("Plots and operators")).toMatchObject([
-    { Variety: "Gala", "Planting year": undefined },
+    { Variety: "Gala", "Planting year": "" },
   ]);
 });
 
@@ -88,7 +88,10 @@ test("an inactive operator is listed only if the season used them", async () => 
 
   const workbook = await openRecordBook([createSpray()], { masterData: { operators } });
 
-  const names = workbook.readTable("Plots and operators").flatMap((row) => row.Operator ?? []);
+  const names = workbook
+    .readTable("Plots and operators")
+    .map((row) => row.Operator)
+    .filter(Boolean);
   expect(names).toEqual(["Operator One", "Operator Two"]);
 });
 

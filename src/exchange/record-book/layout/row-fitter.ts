@@ -46,6 +46,7 @@ export function createRowFitter(columnWidths: readonly number[]): RowFitter {
       const cacheKey = `${index}:${cell.fontWeight}:${cell.value}`;
       const fitted = cachedTexts.get(cacheKey) ?? fitText(cell.value, columnWidth, cell);
       cachedTexts.set(cacheKey, fitted);
+      // The tallest cell sets the row's height, so most cells need no copy.
       if (fitted.text === cell.value && fitted.height <= rowHeight) {
         return cell;
       }

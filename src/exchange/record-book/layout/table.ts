@@ -12,7 +12,7 @@ import type { WorkbookRow } from "@/exchange/xlsx/write-workbook";
 export type CellValue = string | number | CalendarValue | undefined;
 
 export type ColumnLayout = {
-  /** The relative width of a text column, or the minimum width of any other. */
+  /** The relative width of a left-aligned text column, or the minimum width of any other. */
   readonly width: number;
   /** The Excel format of the column's numbers or dates. Absent in a text column. */
   readonly format?: string;

@@ -22,7 +22,11 @@ function createColumns(context: BookContext): TableColumn<DeliveryRow>[] {
     createDateColumn(context),
     ...createPlotColumns(context),
     { header: t("recordBook.column.noteNo"), width: 13.5, getValue: (row) => row.record.noteNo },
-    { header: t("recordBook.column.receiver"), width: 21, getValue: (row) => row.record.receiver },
+    {
+      header: t("recordBook.column.receiver"),
+      width: 19.5,
+      getValue: (row) => row.record.receiver,
+    },
     {
       header: t("recordBook.column.quantityKg"),
       width: 9,
@@ -42,7 +46,7 @@ function createColumns(context: BookContext): TableColumn<DeliveryRow>[] {
       format: NUMBER_FORMATS.oneDecimal,
       getValue: (row) => row.record.brix,
     },
-    { header: t("recordBook.column.remark"), width: 21, getValue: (row) => row.record.remark },
+    { header: t("recordBook.column.remark"), width: 19.5, getValue: (row) => row.record.remark },
     {
       header: t("recordBook.column.waitingPeriod"),
       width: 26,

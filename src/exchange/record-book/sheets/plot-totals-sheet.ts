@@ -61,7 +61,7 @@ function createColumns(context: BookContext): TableColumn<PlotTotals>[] {
     },
     {
       header: t("recordBook.column.periodCopper", COPPER_RULE),
-      width: 13,
+      width: 14,
       format: NUMBER_FORMATS.amount,
       getValue: (row) => row.copperPeriod.totalKgPerHa,
     },

@@ -34,7 +34,7 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
     },
     {
       header: t("recordBook.column.plotAndVariety"),
-      width: 15,
+      width: 16,
       getValue: ({ plot }) => `${plot.name}\n${plot.variety}`.trimEnd(),
     },
     {
@@ -77,7 +77,7 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
     },
     {
       header: t("recordBook.column.registrationNo"),
-      width: 7.4,
+      width: 7.2,
       getValue: (row) => row.line.product.registrationNo,
     },
     {
@@ -93,7 +93,7 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
       format: NUMBER_FORMATS.general,
       getValue: (row) => row.record.waterLPerHa,
     },
-    { header: t("recordBook.column.target"), width: 12.2, getValue: (row) => row.record.target },
+    { header: t("recordBook.column.target"), width: 11.8, getValue: (row) => row.record.target },
     { header: t("recordBook.column.operator"), width: 10.4, getValue: (row) => row.operator.name },
     { header: t("recordBook.column.weather"), width: 9.5, getValue: (row) => row.record.weather },
     {
