@@ -36,6 +36,10 @@ function parseServerUrl(
     throw new SyncFolderError("invalidServerUrl", "serverUrl is not a valid HTTP or HTTPS URL");
   }
   const { protocol, origin, pathname } = new URL(absoluteUrl);
+  // Expo's URL does not convert a host to Punycode, and the Destination header must be ASCII.
+  if (/[^!-~]/.test(origin)) {
+    throw new SyncFolderError("invalidServerUrl", "The host of serverUrl is not ASCII");
+  }
   if (protocol === "http:" && !allowsHttp) {
     throw new SyncFolderError("insecureServerUrl", "serverUrl uses HTTP, but allowsHttp is false");
   }
