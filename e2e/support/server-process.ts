@@ -23,9 +23,13 @@ export async function startServerProcess(command: string, args: string[], origin
   const exit = once(child, "exit");
 
   async function stopProcess() {
+    process.off("exit", stopProcess);
     child.kill();
     await exit;
   }
+
+  // A detached process would outlive a test that fails before it stops the server.
+  process.once("exit", stopProcess);
 
   try {
     await expect(() => fetch(origin, { method: "HEAD" })).toPass({ timeout: 20_000 });
