@@ -1,6 +1,5 @@
 import { exceedsMaxDose, findExcessApplications } from "@/domain/label-limits";
 import { listWaitingPeriods } from "@/domain/waiting-period";
-import { joinDetails } from "@/i18n/localization";
 
 import type { ApplicationPreview, LinePreview } from "../application/application-preview";
 import { formatNames } from "../application/application-texts";
