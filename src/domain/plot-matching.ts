@@ -9,21 +9,26 @@ type PlotsByMatchKey = ReadonlyMap<string, readonly Plot[]>;
 
 const matchKeyIndexCache = new WeakMap<PlotsById, PlotsByMatchKey>();
 
-/**
- * Returns all ids that denote the same land as `plot`, including its own. Devices that add a plot
- * by hand each assign an id, so a manual plot also matches a plot with the same name and variety.
- */
+/** Returns all ids that denote the same land as `plot`, including its own. */
 export function findMatchingPlotIds(
   plot: PlotIdentity,
   masterData: MasterDataIndex,
 ): ReadonlySet<string> {
   const current = masterData.plots.get(plot.id);
   const candidates = indexByMatchKey(masterData.plots).get(createMatchKey(current ?? plot)) ?? [];
-  const matches =
-    current?.source === "file"
-      ? candidates.filter((candidate) => candidate.source === "manual")
-      : candidates;
+  const matches = candidates.filter(
+    (candidate) => current === undefined || isSameLand(current, candidate),
+  );
   return new Set([plot.id, ...matches.map((match) => match.id)]);
+}
+
+/**
+ * Compares two plots with the same name and variety. Devices that add a plot by hand each assign
+ * an id. An imported plot whose id changes in the workbook leaves an inactive copy behind.
+ */
+function isSameLand(first: Plot, second: Plot): boolean {
+  const isRenumbered = first.active !== second.active && first.areaHa === second.areaHa;
+  return first.source === "manual" || second.source === "manual" || isRenumbered;
 }
 
 function indexByMatchKey(plots: PlotsById): PlotsByMatchKey {

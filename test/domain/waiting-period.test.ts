@@ -65,6 +65,14 @@ describe("restrictions on a delivery", () => {
     );
   });
 
+  test("a plot whose id changed in the workbook keeps its waiting period", () => {
+    const plot = { ...LOWER_MEADOW, id: "new-id" };
+    const masterData = { plots: [{ ...LOWER_MEADOW, active: false }, plot] };
+    expect(
+      listStatuses(createTestBook([createSpray()], { masterData }), "2026-08-15", plot),
+    ).toEqual(["waiting"]);
+  });
+
   test("a later spray does not restrict", () => {
     expect(
       listStatuses(createTestBook([createSpray({ date: "2026-10-10" })]), "2026-09-15"),
