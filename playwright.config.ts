@@ -19,6 +19,7 @@ export default defineConfig({
     viewport: REGULAR_PHONE,
     deviceScaleFactor: 2,
     locale: "en-GB",
+    screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
   },
   projects: [

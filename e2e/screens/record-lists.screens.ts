@@ -30,18 +30,23 @@ test("empty list", async ({ app, page }) => {
   await app.captureState("list-empty");
 });
 
-test("a swipe deletes a row after confirmation", async ({ app, page }) => {
-  await app.startDevice({ sentRecords: [createSpray()] });
-  const row = page.getByRole("button", { name: /Scab/ });
-  await row.hover({ position: { x: 200, y: 16 } });
-  const { y } = (await row.boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(80, y + 16, { steps: 12 });
-  await app.captureState("list-swipe");
-  await page.mouse.up();
-  await app.captureState("list-delete-confirmation");
-  await app.pressButton(app.t("recordList.deletion.confirm.spray"));
-  await expect(page.getByText(app.t("recordList.emptyTitle"))).toBeVisible();
+test.describe("with animations", () => {
+  // Unlike a finger, a mouse ends a drag with a click. The row ignores it while it slides back.
+  test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
+  test("a swipe deletes a row after confirmation", async ({ app, page }) => {
+    await app.startDevice({ sentRecords: [createSpray()] });
+    const row = page.getByRole("button", { name: /Scab/ });
+    await row.hover({ position: { x: 200, y: 16 } });
+    const { y } = (await row.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(80, y + 16, { steps: 12 });
+    await app.captureState("list-swipe");
+    await page.mouse.up();
+    await app.captureState("list-delete-confirmation");
+    await app.pressButton(app.t("recordList.deletion.confirm.spray"));
+    await expect(page.getByText(app.t("recordList.emptyTitle"))).toBeVisible();
+  });
 });
 
 test("record of another phone", async ({ app, page }) => {
