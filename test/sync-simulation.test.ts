@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { selectUnsentCount } from "@/store/records/queue-selectors";
 import { selectFarmBook } from "@/store/records/record-selectors";
 
+import type { openExchangeDirectory } from "./support/exchange-directory";
 import { commandsArbitrary, SEASONS } from "./support/simulation/commands";
 import { createSimulatedFarm } from "./support/simulation/simulated-farm";
 import { measureSend } from "./support/sync-farm";
@@ -15,7 +16,7 @@ function formatRow(season, id, quantity) {
   return `${season} ${id} ${quantity}`;
 }
 
-function listExportedRows(directory) {
+function listExportedRows(directory: ReturnType<typeof openExchangeDirectory>) {
   return SEASONS.filter((season) => directory.listFileNames().includes(`purchases-${season}.csv`))
     .flatMap((season) =>
       directory

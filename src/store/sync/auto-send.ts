@@ -16,8 +16,10 @@ import { finishDeferredSend, syncAutomatically } from "./background-thunks";
 import { hashSharedData, hashText, hashVersion } from "./content-hash";
 import { selectDeferredShards } from "./send-status-slice";
 import { selectFailedRun } from "./sync-selectors";
+import { selectSyncLink } from "./sync-slice";
 
 export const AUTO_SEND_DELAY_MS = 60_000;
+const MAX_ACTIVE_SYNC_COUNT = 2;
 
 const hashShard = weakMapMemoize((shard: RecordShard): number =>
   sumBy(Object.values(shard), (entry) => hashVersion(entry.version)),
@@ -27,11 +29,11 @@ const selectSharedDataHash = createSelector([selectProfile, selectMasterData], h
 
 /** Changes with everything that calls for a send, but not with the sync states that a send sets. */
 const selectSendInputHash = createSelector(
-  [selectShards, selectSharedDataHash, selectSettings],
-  (shards, sharedDataHash, { deviceLabel, format, isAutoSendEnabled }) =>
+  [selectShards, selectSharedDataHash, selectSettings, selectSyncLink],
+  (shards, sharedDataHash, { deviceLabel, format, isAutoSendEnabled }, link) =>
     sumBy(shards, hashShard) +
     sharedDataHash +
-    hashText(`${deviceLabel} ${format} ${isAutoSendEnabled}`),
+    hashText(JSON.stringify([deviceLabel, format, isAutoSendEnabled, link])),
 );
 
 /**
@@ -43,13 +45,23 @@ export function startAutoSend(
   { networkMonitor, appStateMonitor }: Pick<AppServices, "networkMonitor" | "appStateMonitor">,
 ): () => void {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let activeSyncCount = 0;
+
+  /** One sync can wait behind the running one, and it covers every later trigger. */
+  async function enqueueSync(): Promise<void> {
+    if (activeSyncCount < MAX_ACTIVE_SYNC_COUNT) {
+      activeSyncCount += 1;
+      await store.dispatch(syncAutomatically());
+      activeSyncCount -= 1;
+    }
+  }
 
   function syncNow(): void {
     clearTimeout(timeoutId);
     timeoutId = undefined;
     // Servers throttle an account after repeated requests with rejected credentials.
     if (selectFailedRun(store.getState())?.errorCode !== "unauthorized") {
-      void store.dispatch(syncAutomatically());
+      void enqueueSync();
     }
   }
 
@@ -80,7 +92,7 @@ export function startAutoSend(
       }
     }),
   ];
-  void store.dispatch(syncAutomatically());
+  void enqueueSync();
 
   return () => {
     clearTimeout(timeoutId);

@@ -7,7 +7,7 @@ import type { AppThunk } from "../types";
 import { createSentEntries } from "./local-entries";
 import { mergeWithCache } from "./other-device-cache";
 import { otherDeviceRemoved, type OtherDevice } from "./other-devices-slice";
-import { errorResolved, knownFileStored } from "./sync-slice";
+import { errorResolved, knownFileStored, remoteSeasonsFound } from "./sync-slice";
 
 /** Needs no connection. The next send writes the new file and empties the previous one. */
 export function renameDevice(deviceLabel: string): AppThunk<Promise<void>> {
@@ -41,6 +41,7 @@ export function storeRestoredDevice(device: OtherDevice): AppThunk<Promise<void>
         commit(entriesStored(createSentEntries(getState(), versions, writtenAt)));
         commit(settingsChanged({ deviceLabel }));
         commit(knownFileStored({ fileName, status: "valid", deviceId, isRestored: true }));
+        commit(remoteSeasonsFound(versions.map((version) => version.season)));
         commit(errorResolved("labelConflict"));
       }),
     );

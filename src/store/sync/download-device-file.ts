@@ -53,7 +53,11 @@ export async function downloadDeviceFile(
   };
 }
 
-export function describeDeviceFile(file: DeviceFile, fileName: string, version: string): KnownFile {
+export function describeDeviceFile(
+  file: DeviceFile,
+  fileName: string,
+  version: string | undefined,
+): KnownFile {
   if (!matchesDeviceLabel(fileName, file.deviceLabel)) {
     return { fileName, version, status: "copy" };
   }

@@ -1,10 +1,12 @@
 import { mergeByRevision } from "@/domain/revision";
+import { matchesDeviceLabel } from "@/exchange/device-file/device-label";
 
 import type { RootState } from "../root-reducer";
 import type { ScannedFile } from "./download-device-file";
 import { isOwnFile, type FileProblem, type KnownFile } from "./known-file";
 import { selectLocalVersions, listNewerVersions } from "./local-entries";
 import { selectOtherDevices, type OtherDevice } from "./other-devices-slice";
+import type { SyncContext } from "./sync-context";
 
 /** Returns undefined unless the scan downloaded a valid file. */
 export function createOtherDevice({
@@ -57,7 +59,7 @@ export function listReplacedDevices(
 export function listFileProblems(
   state: RootState,
   knownFiles: readonly KnownFile[],
-  ownDeviceId: string,
+  { deviceId, deviceLabel }: Pick<SyncContext, "deviceId" | "deviceLabel">,
 ): FileProblem[] {
   const errorCodes = new Map<string, FileProblem["errorCode"]>();
   const replacedDevices = listReplacedDevices(state, knownFiles);
@@ -66,7 +68,11 @@ export function listFileProblems(
       errorCodes.set(device.fileName, "missing");
     }
   }
-  for (const { fileName, status } of knownFiles.filter((file) => !isOwnFile(file, ownDeviceId))) {
+  // A send repairs this device's files or fails with their error.
+  const otherFiles = knownFiles.filter(
+    (file) => !isOwnFile(file, deviceId) && !matchesDeviceLabel(file.fileName, deviceLabel),
+  );
+  for (const { fileName, status } of otherFiles) {
     if (status !== "valid" && status !== "renamed" && status !== "copy") {
       errorCodes.set(fileName, status);
     }

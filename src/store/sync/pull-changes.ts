@@ -20,7 +20,12 @@ import {
 import { otherDeviceCached, otherDeviceRemoved } from "./other-devices-slice";
 import { scanDirectory, type DirectoryScan } from "./scan-directory";
 import type { SyncContext } from "./sync-context";
-import { directoryScanned, seasonHashesInvalidated, selectKnownFiles } from "./sync-slice";
+import {
+  directoryScanned,
+  remoteSeasonsFound,
+  seasonHashesInvalidated,
+  selectKnownFiles,
+} from "./sync-slice";
 
 /** `state` contains everything that `scan` found, even if storage is too full to keep it. */
 export type PullResult = { readonly scan: DirectoryScan; readonly state: RootState };
@@ -42,7 +47,7 @@ export async function pullChanges(context: SyncContext): Promise<PullResult> {
 }
 
 function mergeScan(
-  { deviceId, services, tryCommit }: SyncContext,
+  { deviceId, deviceLabel, services, tryCommit }: SyncContext,
   scan: DirectoryScan,
 ): Promise<RootState> {
   return tryCommit((dispatch, getState, now) => {
@@ -51,6 +56,8 @@ function mergeScan(
     for (const file of scan.deviceFiles) {
       listMergeActions(getState(), file, deviceId, now).forEach((action) => dispatch(action));
     }
+    const versions = scan.deviceFiles.flatMap((file) => file.versions ?? []);
+    dispatch(remoteSeasonsFound(versions.map((version) => version.season)));
 
     const state = getState();
     const profile = selectProfile(state);
@@ -66,7 +73,7 @@ function mergeScan(
     dispatch(
       directoryScanned({
         knownFiles,
-        fileProblems: listFileProblems(state, knownFiles, deviceId),
+        fileProblems: listFileProblems(state, knownFiles, { deviceId, deviceLabel }),
         outdatedImportVersion: findOutdatedImportVersion(state, scan),
       }),
     );
@@ -92,16 +99,17 @@ function listMergeActions(
   return actions;
 }
 
-/** True if a file that was valid is now missing, unreadable, older or another device's. */
-function hasRegressed(
-  { fileName, deviceId, writtenAt }: KnownFile,
-  knownFiles: readonly KnownFile[],
-): boolean {
+/** True if a file that was valid is gone, unreadable, or changed other than by a pending upload. */
+function hasRegressed(previous: KnownFile, knownFiles: readonly KnownFile[]): boolean {
+  if (previous.writtenAt === undefined) {
+    return false;
+  }
   const current = knownFiles.find(
-    (file) => file.fileName === fileName && file.deviceId === deviceId,
+    ({ fileName, deviceId }) => fileName === previous.fileName && deviceId === previous.deviceId,
   );
   return (
-    writtenAt !== undefined && (current?.writtenAt === undefined || current.writtenAt < writtenAt)
+    current?.status !== "valid" ||
+    (previous.contentHash !== undefined && previous.contentHash !== current.contentHash)
   );
 }
 

@@ -41,7 +41,7 @@ export async function scanDirectory(
       if (hasSyncErrorCode(error, "forbidden")) {
         // Retrying will not help, so the file is reported instead of blocking the season files.
         deviceFiles.push({
-          knownFile: { fileName: entry.name, status: "malformed", deviceId: previous?.deviceId },
+          knownFile: { fileName: entry.name, status: "forbidden", deviceId: previous?.deviceId },
         });
       } else {
         downloadError = error;

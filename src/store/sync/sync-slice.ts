@@ -21,7 +21,7 @@ type DirectoryState = {
   readonly outdatedImportVersion?: string;
 };
 
-/** By season, the hash of the inputs of the files last written. Null marks an unconfirmed write. */
+/** By season, the hash of the inputs of the files last written. Null means unknown content. */
 type SeasonHashes = Readonly<Record<number, number | null>>;
 
 type SyncSliceState = {
@@ -68,6 +68,12 @@ export const syncSlice = createSlice({
     seasonHashStored(state, action: PayloadAction<{ season: number; hash: number | null }>) {
       state.seasonHashes[action.payload.season] = action.payload.hash;
     },
+    /** These seasons may have files, which must be emptied if their last record moves away. */
+    remoteSeasonsFound(state, action: PayloadAction<readonly number[]>) {
+      for (const season of new Set(action.payload)) {
+        state.seasonHashes[season] ??= null;
+      }
+    },
     seasonHashesInvalidated(state) {
       for (const season of Object.keys(state.seasonHashes)) {
         state.seasonHashes[Number(season)] = null;
@@ -104,6 +110,7 @@ export const {
   directoryScanned,
   knownFileStored,
   seasonHashStored,
+  remoteSeasonsFound,
   seasonHashesInvalidated,
   deviceFileSent,
   runFinished,

@@ -31,7 +31,8 @@ export async function uploadDeviceFile(
   }
 
   // Stored first, so that a truncated result is recognized as this device's own file.
-  await tryCommit((dispatch) => dispatch(knownFileStored({ ...target, version: undefined })));
+  const pendingFile = { ...target, version: undefined, contentHash: undefined };
+  await tryCommit((dispatch) => dispatch(knownFileStored(pendingFile)));
   await syncFolder.write(filePath, bytes);
 
   // After a storage failure the file can hold records that the stored state lacks. Without a
@@ -39,10 +40,8 @@ export async function uploadDeviceFile(
   const version = context.hasStorageFailed()
     ? undefined
     : await findUploadedVersion(context, target.fileName, bytes.length);
-  if (version !== undefined) {
-    const knownFile = describeDeviceFile(file, target.fileName, version);
-    await tryCommit((dispatch) => dispatch(knownFileStored(knownFile)));
-  }
+  const knownFile = describeDeviceFile(file, target.fileName, version);
+  await tryCommit((dispatch) => dispatch(knownFileStored(knownFile)));
 }
 
 /** Returns undefined if the listing fails, or if the size shows that the file has changed again. */

@@ -122,6 +122,15 @@ test("an expired sign-in is not retried automatically", async () => {
   expect(listSpy).toHaveBeenCalledTimes(1);
 });
 
+test("a burst of triggers starts one send and queues one more", async () => {
+  const { orchard } = await startDevice();
+  const listSpy = jest.spyOn(orchard.services.syncFolder, "list");
+
+  await Promise.all(Array.from({ length: 5 }, () => emitAppState(orchard, "foreground")));
+
+  expect(listSpy).toHaveBeenCalledTimes(2);
+});
+
 test("stopping cancels the scheduled send and all triggers", async () => {
   const { orchard, stopAutoSend } = await startDevice();
   const spray = await orchard.saveRecord(createSpray());

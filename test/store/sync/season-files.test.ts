@@ -1,6 +1,8 @@
 import { masterDataMerged } from "@/store/master-data/master-data-slice";
 import { commitAction } from "@/store/persistence/transaction";
 import { updateProfile, updateSettings } from "@/store/settings/settings-thunks";
+import { refreshOtherDevices } from "@/store/sync/background-thunks";
+import { restoreDevice } from "@/store/sync/device-thunks";
 import { CAPTAN, createSpray } from "@test/support/fixtures";
 import {
   createFarmWithSentSpray,
@@ -74,6 +76,18 @@ test("a season whose last record moved to another season is rewritten empty", as
   expect(directory.readExportedSprayIds(2025)).toEqual([spray.id]);
 });
 
+test("a season that only the previous phone wrote is emptied after a restore", async () => {
+  const { directory, addDevice, spray } = await createFarmWithSentSpray();
+  const newDevice = await addDevice("Phone-0001");
+  await newDevice.dispatch(refreshOtherDevices());
+  await newDevice.dispatch(restoreDevice(newDevice.getState().otherDevices[0]));
+  await newDevice.saveRecord({ ...spray, date: "2025-08-01" });
+
+  await newDevice.sendRecords();
+
+  expect(directory.readExportedSprayIds(2026)).toEqual([]);
+});
+
 test("a season whose only record was deleted before any send gets no files", async () => {
   const { directory, addDevice } = createSyncFarm();
   const orchard = await addDevice();
@@ -112,4 +126,15 @@ test("a send that overlaps with another device's leaves both devices' records", 
   await orchard.sendRecords();
 
   expect(directory.readExportedSprayIds()).toEqual(sprays.map(({ id }) => id));
+});
+
+test("season files that were built while a device's file was damaged are rebuilt by its next send", async () => {
+  const { directory, orchard, addDevice, spray } = await createFarmWithSentSpray();
+  directory.truncateFile("records-Orchard.json");
+  const tractor = await addDevice("Tractor", { pendingRecords: [createSpray()] });
+  await tractor.sendRecords();
+
+  await orchard.sendRecords();
+
+  expect(directory.readExportedSprayIds()).toContain(spray.id);
 });
