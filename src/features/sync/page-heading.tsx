@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme/tokens";
@@ -22,4 +22,20 @@ export function PageHeading({ title, message }: PageHeadingProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.sm } });
+/** A `PageHeading` and its notices above full-width rows, at the same position as in a form. */
+export function PageHeadingSection({
+  children,
+  ...headingProps
+}: PageHeadingProps & { readonly children?: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <PageHeading {...headingProps} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, paddingBottom: spacing.sm },
+  section: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import DatabaseRestoreIcon from "@hugeicons/core-free-icons/DatabaseRestoreIcon";
+import FileImportIcon from "@hugeicons/core-free-icons/FileImportIcon";
 import { useState, type ReactElement } from "react";
 
 import type { DeviceFile } from "@/exchange/device-file/device-file";
@@ -80,7 +80,7 @@ function RestoreBackupSheet({ backup, onClose }: RestoreBackupSheetProps): React
   const today = useAppSelector(selectToday);
   return (
     <StoreWriteSheet
-      icon={DatabaseRestoreIcon}
+      icon={FileImportIcon}
       tone="info"
       title={t("backup.confirmTitle")}
       message={t("backup.confirmMessage")}

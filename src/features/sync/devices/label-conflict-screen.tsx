@@ -13,12 +13,11 @@ import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
 import { navigateBack } from "@/ui/navigate-back";
 import { Notice } from "@/ui/notice";
-import { PageSection } from "@/ui/page-section";
 import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 import { ScrollContent } from "@/ui/scroll-content";
 
-import { PageHeading } from "../page-heading";
+import { PageHeadingSection } from "../page-heading";
 import { formatDeviceSummary } from "../sync-texts";
 import { RestoreDeviceSheet } from "./restore-device-sheet";
 
@@ -34,11 +33,10 @@ export function LabelConflictScreen(): ReactElement {
     <Screen>
       <ScreenHeader />
       <ScrollContent>
-        <PageSection>
-          <PageHeading
-            title={t("sync.conflict.title", { deviceLabel })}
-            message={t("sync.conflict.message")}
-          />
+        <PageHeadingSection
+          title={t("sync.conflict.title", { deviceLabel })}
+          message={t("sync.conflict.message")}
+        >
           {conflictingDevice === undefined && (
             <Notice
               title={t("sync.fileProblem.unreadableTitle", {
@@ -47,7 +45,7 @@ export function LabelConflictScreen(): ReactElement {
               message={t("sync.conflict.unreadableMessage")}
             />
           )}
-        </PageSection>
+        </PageHeadingSection>
         <ListRow
           leading={<Icon source={Tag01Icon} />}
           title={t("sync.conflict.rename")}

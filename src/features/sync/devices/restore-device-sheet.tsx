@@ -26,7 +26,7 @@ export function RestoreDeviceSheet({
   return (
     <StoreWriteSheet
       icon={SmartPhone01Icon}
-      tone="info"
+      tone="warning"
       title={t("sync.restore.title", { deviceLabel })}
       message={t("sync.restore.message")}
       confirmLabel={t("sync.restore.confirm")}

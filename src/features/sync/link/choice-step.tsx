@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/ui/button";
-import { PageSection } from "@/ui/page-section";
 import { ScreenFooter } from "@/ui/screen-footer";
 import { ScrollContent } from "@/ui/scroll-content";
 
-import { PageHeading } from "../page-heading";
+import { PageHeadingSection } from "../page-heading";
 import { LinkErrorNotice } from "./link-error-notice";
 import type { LinkTask } from "./use-link-task";
 
@@ -31,9 +30,7 @@ export function ChoiceStep({
   return (
     <>
       <ScrollContent>
-        <PageSection>
-          <PageHeading title={title} message={message} />
-        </PageSection>
+        <PageHeadingSection title={title} message={message} />
         <View role="radiogroup" aria-label={title}>
           {children}
         </View>

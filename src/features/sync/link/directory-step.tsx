@@ -13,10 +13,9 @@ import { Button } from "@/ui/button";
 import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
-import { PageSection } from "@/ui/page-section";
 import { ScreenFooter } from "@/ui/screen-footer";
 
-import { PageHeading } from "../page-heading";
+import { PageHeadingSection } from "../page-heading";
 import { loadDirectoryListing, type DirectoryListing } from "./directory-listing";
 import { LinkErrorNotice } from "./link-error-notice";
 import type { LinkTask } from "./use-link-task";
@@ -56,17 +55,16 @@ export function DirectoryStep({
 
   const header = (
     <>
-      <PageSection>
-        <PageHeading
-          title={t("onboarding.directory.title")}
-          message={t(`onboarding.directory.${isOtherAccount ? "otherAccountMessage" : "message"}`)}
-        />
+      <PageHeadingSection
+        title={t("onboarding.directory.title")}
+        message={t(`onboarding.directory.${isOtherAccount ? "otherAccountMessage" : "message"}`)}
+      >
         <Notice
           icon={FolderOpenIcon}
           title={directoryPath === "/" ? t("onboarding.directory.root") : directoryPath}
           message={content && t(`onboarding.directory.content.${content}`)}
         />
-      </PageSection>
+      </PageHeadingSection>
       {directoryPath !== "/" && (
         <ListRow
           leading={<Icon source={ArrowUp02Icon} />}

@@ -1,5 +1,5 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
-import WifiDisconnected02Icon from "@hugeicons/core-free-icons/WifiDisconnected02Icon";
+import WifiDisconnected01Icon from "@hugeicons/core-free-icons/WifiDisconnected01Icon";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "@/i18n/use-localization";
@@ -26,7 +26,7 @@ export function LinkErrorNotice({
   if (!isOnline) {
     return (
       <Notice
-        icon={WifiDisconnected02Icon}
+        icon={WifiDisconnected01Icon}
         title={t("sync.status.offline")}
         message={t("onboarding.offlineMessage")}
       />

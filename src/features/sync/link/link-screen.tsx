@@ -28,23 +28,18 @@ export function LinkScreen(): ReactElement {
   usePreventRemove(!flow.isFirstStep && outcome === undefined, flow.closeStep);
 
   const leaveFlow = useEffectEvent(() => {
-    if (outcome === "cancelled") {
-      navigateBack();
-      return;
-    }
-    void store.dispatch(syncAutomatically());
+    // A new link waits for the scheduled send, so that the import does not queue behind it.
     if (outcome === "reconnected") {
+      void store.dispatch(syncAutomatically());
       showToast({ kind: "success", title: t("onboarding.signIn.reconnected") });
-      navigateBack();
-    } else if (isFirstRun) {
-      // The tabs take the place of the welcome screen, so that leaving the import leads to them.
-      if (router.canDismiss()) {
-        router.dismissAll();
-      }
-      router.replace("/");
+    }
+    if (isFirstRun && store.getState().settings.isOnboardingComplete) {
+      replaceStackWithTabs();
       router.push(IMPORT_ROUTE);
-    } else {
+    } else if (outcome === "linked") {
       router.replace(IMPORT_ROUTE);
+    } else {
+      navigateBack();
     }
   });
 
@@ -73,4 +68,12 @@ export function LinkScreen(): ReactElement {
       <CurrentStep flow={flow} isReconnecting={mode === "reconnect"} />
     </Screen>
   );
+}
+
+/** Removes the welcome screen, so that leaving the import leads to the record lists. */
+function replaceStackWithTabs(): void {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.replace("/");
 }

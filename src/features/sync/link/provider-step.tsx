@@ -8,10 +8,9 @@ import { useServices } from "@/services/services-context";
 import type { SyncProvider } from "@/services/sync-folder";
 import { IconTile } from "@/ui/icon-tile";
 import { ListRow } from "@/ui/list-row";
-import { PageSection } from "@/ui/page-section";
 import { ScrollContent } from "@/ui/scroll-content";
 
-import { PageHeading } from "../page-heading";
+import { PageHeadingSection } from "../page-heading";
 import { LinkErrorNotice } from "./link-error-notice";
 
 const ICONS = {
@@ -27,13 +26,12 @@ export function ProviderStep({ onSelect }: ProviderStepProps): ReactElement {
   const { syncProviders } = useServices();
   return (
     <ScrollContent>
-      <PageSection>
-        <PageHeading
-          title={t("onboarding.provider.title")}
-          message={t("onboarding.provider.message")}
-        />
+      <PageHeadingSection
+        title={t("onboarding.provider.title")}
+        message={t("onboarding.provider.message")}
+      >
         <LinkErrorNotice />
-      </PageSection>
+      </PageHeadingSection>
       {syncProviders.map((provider) => (
         <ListRow
           key={provider.id}

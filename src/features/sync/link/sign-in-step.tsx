@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import ViewIcon from "@hugeicons/core-free-icons/ViewIcon";
 import ViewOffSlashIcon from "@hugeicons/core-free-icons/ViewOffSlashIcon";
 import { useState, type ReactElement } from "react";
@@ -14,6 +15,7 @@ import { readSignInHint } from "@/store/sync/sign-in-hint";
 import { Button } from "@/ui/button";
 import { FormLayout } from "@/ui/form-layout";
 import { IconButton } from "@/ui/icon-button";
+import { Notice } from "@/ui/notice";
 
 import { PageHeading } from "../page-heading";
 import { LinkErrorNotice } from "./link-error-notice";
@@ -117,6 +119,11 @@ export function SignInStep({ provider, task, onSubmit }: SignInStepProps): React
           />
         </>
       )}
+      <Notice
+        icon={SquareLock02Icon}
+        title={t("onboarding.signIn.privacyTitle")}
+        message={t("onboarding.signIn.privacyMessage")}
+      />
     </FormLayout>
   );
 }

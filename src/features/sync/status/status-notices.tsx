@@ -3,7 +3,7 @@ import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import CloudOffIcon from "@hugeicons/core-free-icons/CloudOffIcon";
 import CloudUploadIcon from "@hugeicons/core-free-icons/CloudUploadIcon";
-import WifiDisconnected02Icon from "@hugeicons/core-free-icons/WifiDisconnected02Icon";
+import WifiDisconnected01Icon from "@hugeicons/core-free-icons/WifiDisconnected01Icon";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "@/i18n/use-localization";
@@ -20,7 +20,7 @@ import { listStatusNotices, type StatusNotice, type SyncStatus } from "./sync-st
 const NOTICE_STYLES: Record<StatusNotice["kind"], { icon: IconSource; tone: Tone }> = {
   notLinked: { icon: CloudOffIcon, tone: "neutral" },
   sending: { icon: CloudUploadIcon, tone: "neutral" },
-  offline: { icon: WifiDisconnected02Icon, tone: "neutral" },
+  offline: { icon: WifiDisconnected01Icon, tone: "neutral" },
   waiting: { icon: CloudUploadIcon, tone: "neutral" },
   sent: { icon: CheckmarkCircle02Icon, tone: "success" },
   warning: { icon: Alert02Icon, tone: "warning" },

@@ -1,5 +1,5 @@
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
-import DatabaseIcon from "@hugeicons/core-free-icons/DatabaseIcon";
+import Database01Icon from "@hugeicons/core-free-icons/Database01Icon";
 import Folder01Icon from "@hugeicons/core-free-icons/Folder01Icon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
 import SmartPhone01Icon from "@hugeicons/core-free-icons/SmartPhone01Icon";
@@ -35,7 +35,7 @@ export function SyncRows(): ReactElement {
     <>
       {link !== undefined && <DirectoryRows link={link} />}
       <ListRow
-        leading={<Icon source={DatabaseIcon} />}
+        leading={<Icon source={Database01Icon} />}
         title={t("sync.masterData")}
         subtitle={joinDetails(...itemCounts)}
         hasChevron

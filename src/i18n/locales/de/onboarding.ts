@@ -25,6 +25,9 @@ export const onboarding: typeof english = {
     hidePassword: "Passwort verbergen",
     submit: "Anmelden",
     openBrowser: "Im Browser anmelden",
+    privacyTitle: "Ihre Anmeldung bleibt auf dem Handy",
+    privacyMessage:
+      "Sie wird verschlüsselt gespeichert und nur für Ihren Speicherdienst verwendet.",
     stop: "Nicht mehr warten",
     reconnected: "Konto wieder verbunden",
     errors: {

@@ -55,6 +55,7 @@ export const sync: typeof english = {
       "Die Einträge bleiben hier erhalten. Senden Sie von jenem Handy oder stellen Sie es unter „Handys im Betrieb“ wieder her.",
     newerVersion:
       "Sie stammt von einer neueren Espalier-Version. Aktualisieren Sie die App auf diesem Handy, um die neuesten Einträge zu sehen.",
+    forbidden: "Ihr Konto darf sie nicht öffnen. Bitten Sie den Besitzer des Ordners um Zugriff.",
     tooLarge:
       "Sie ist größer als 50 MB. Verschieben Sie sie am PC aus dem Ordner und senden Sie dann von jenem Handy.",
   },

@@ -21,6 +21,8 @@ export const onboarding = {
     hidePassword: "Hide password",
     submit: "Sign in",
     openBrowser: "Sign in with browser",
+    privacyTitle: "Your sign-in stays on this phone",
+    privacyMessage: "It is stored encrypted and used only for your storage service.",
     stop: "Stop waiting",
     reconnected: "Account reconnected",
     errors: {

@@ -53,6 +53,7 @@ export const sync = {
       "Its entries are kept here. Send from that phone, or restore it under “Phones on this farm”.",
     newerVersion:
       "A newer version of Espalier wrote it. Update the app on this phone to see its newest entries.",
+    forbidden: "Your account may not open it. Ask the folder’s owner for access.",
     tooLarge:
       "It is larger than 50 MB. Move it out of the folder on your PC, then send from that phone.",
   },

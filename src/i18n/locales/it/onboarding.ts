@@ -22,6 +22,8 @@ export const onboarding: typeof english = {
     hidePassword: "Nascondi password",
     submit: "Accedi",
     openBrowser: "Accedi dal browser",
+    privacyTitle: "L’accesso resta su questo telefono",
+    privacyMessage: "È salvato in forma cifrata e usato solo per il tuo servizio cloud.",
     stop: "Interrompi l’attesa",
     reconnected: "Account ricollegato",
     errors: {

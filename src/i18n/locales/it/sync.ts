@@ -55,6 +55,7 @@ export const sync: typeof english = {
       "Le sue registrazioni restano qui. Invia da quel telefono o ripristinalo in «Telefoni dell’azienda».",
     newerVersion:
       "È stato scritto da una versione più recente di Espalier. Aggiorna l’app su questo telefono per vedere le ultime registrazioni.",
+    forbidden: "Il tuo account non può aprirlo. Chiedi l’accesso al proprietario della cartella.",
     tooLarge: "Supera i 50 MB. Spostalo fuori dalla cartella sul PC, poi invia da quel telefono.",
   },
   devices: {
