@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -57,7 +57,7 @@ export function PickerList<Item extends MasterDataItem>(
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const openItemForm = useItemCreation(items, onPressItem);
   const [query, setQuery] = useState("");
-  const searchText = useDeferredValue(query).trim();
+  const searchText = query.trim();
 
   const matchesQuery = createSearchMatcher(searchText);
   const matchingItems = items.filter(

@@ -4,7 +4,7 @@ import DropletIcon from "@hugeicons/core-free-icons/DropletIcon";
 import PackageIcon from "@hugeicons/core-free-icons/PackageIcon";
 import Plant02Icon from "@hugeicons/core-free-icons/Plant02Icon";
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { RecordType } from "@/domain/record";
@@ -51,7 +51,6 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
   const { isSending, sendNow } = useSendNow();
   const [query, setQuery] = useState("");
   const [recordIdToDelete, setRecordIdToDelete] = useState<string>();
-  const deferredQuery = useDeferredValue(query);
 
   function addRecord(): void {
     // A search that is still active could hide the new record.
@@ -62,7 +61,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
   return (
     <View style={styles.container}>
       <FlashList
-        data={buildListRows(records, deferredQuery, localization)}
+        data={buildListRows(records, query, localization)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={({ item: row }) =>
@@ -100,7 +99,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
         }
         ListEmptyComponent={
           records.length > 0 ? (
-            <NoMatches query={deferredQuery} />
+            <NoMatches query={query} />
           ) : (
             <EmptyState
               icon={EMPTY_STATE_ICONS[type]}
