@@ -6,6 +6,11 @@ export const MAX_FILE_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_ROW_COUNT = 10_000;
 const MAX_UNCOMPRESSED_BYTE_COUNT = 50 * 1024 * 1024;
 
+/** A sheet that far exceeds `MAX_ROW_COUNT` is refused unparsed, because parsing blocks the thread. */
+const MAX_PARSED_ROW_COUNT = 2 * MAX_ROW_COUNT;
+
+const CELL_VALUE_PATTERN = /<v>[^<]|<is>/;
+
 const ZIP_SIGNATURE = [0x50, 0x4b];
 
 /** The container of .xls files, and of .xlsx files that need a password to open. */
@@ -23,7 +28,7 @@ export type FileErrorCode =
   | "notAWorkbook"
   | "damaged";
 
-/** Inspects the container without decompressing it. SheetJS itself accepts any text as a workbook. */
+/** Runs before SheetJS, which has no size limits and accepts any text as a workbook. */
 export function findFileError(bytes: Uint8Array): FileErrorCode | undefined {
   if (bytes.length === 0) {
     return "empty";
@@ -35,26 +40,46 @@ export function findFileError(bytes: Uint8Array): FileErrorCode | undefined {
     const isEncrypted = strFromU8(bytes, true).includes(ENCRYPTED_STREAM_NAME);
     return isEncrypted ? "passwordProtected" : "legacyFormat";
   }
-  return hasSignature(bytes, ZIP_SIGNATURE) ? findArchiveError(bytes) : "notAWorkbook";
-}
-
-function findArchiveError(bytes: Uint8Array): FileErrorCode | undefined {
-  const entries: UnzipFileInfo[] = [];
+  if (!hasSignature(bytes, ZIP_SIGNATURE)) {
+    return "notAWorkbook";
+  }
   try {
-    unzipSync(bytes, {
-      filter: (entry) => {
-        entries.push(entry);
-        return false;
-      },
-    });
+    return findArchiveError(bytes);
   } catch {
     return "damaged";
   }
+}
+
+function findArchiveError(bytes: Uint8Array): FileErrorCode | undefined {
+  const entries = listArchiveEntries(bytes);
   if (!entries.some((entry) => entry.name === "xl/workbook.xml")) {
     return "notAWorkbook";
   }
-  const uncompressedByteCount = sumBy(entries, (entry) => entry.originalSize);
-  return uncompressedByteCount > MAX_UNCOMPRESSED_BYTE_COUNT ? "tooLarge" : undefined;
+  if (sumBy(entries, (entry) => entry.originalSize) > MAX_UNCOMPRESSED_BYTE_COUNT) {
+    return "tooLarge";
+  }
+  const sheetFiles = unzipSync(bytes, { filter: ({ name }) => name.startsWith("xl/worksheets/") });
+  const hasOversizeSheet = Object.values(sheetFiles).some(
+    (sheetFile) => countRowsWithValues(sheetFile) > MAX_PARSED_ROW_COUNT,
+  );
+  return hasOversizeSheet ? "tooManyRows" : undefined;
+}
+
+/** Reads the archive's directory and decompresses nothing. */
+function listArchiveEntries(bytes: Uint8Array): UnzipFileInfo[] {
+  const entries: UnzipFileInfo[] = [];
+  unzipSync(bytes, {
+    filter: (entry) => {
+      entries.push(entry);
+      return false;
+    },
+  });
+  return entries;
+}
+
+function countRowsWithValues(sheetFile: Uint8Array): number {
+  const rowMarkups = strFromU8(sheetFile, true).split("</row>");
+  return rowMarkups.filter((markup) => CELL_VALUE_PATTERN.test(markup)).length;
 }
 
 function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {

@@ -18,7 +18,7 @@ export function parseCollection(parameter: string | undefined): MasterDataCollec
 }
 
 export function openNewItemForm(collection: MasterDataCollection): void {
-  router.push({ pathname: "/master-data/new", params: { collection } });
+  router.navigate({ pathname: "/master-data/new", params: { collection } });
 }
 
 export function countActiveItems(items: readonly MasterDataItem[]): number {

@@ -49,7 +49,7 @@ export function SetupChecklist(): ReactElement | null {
           variant="secondary"
           icon={FileImportIcon}
           label={t("masterData.importSpreadsheet")}
-          onPress={() => router.push("/master-data/import")}
+          onPress={() => router.navigate("/master-data/import")}
         />
       </Card>
     </PageSection>
@@ -65,7 +65,7 @@ function SetupStep({ collection, activeCount }: SetupStepProps): ReactElement {
     <Touchable
       onPress={() =>
         isDone
-          ? router.push({ pathname: "/master-data", params: { collection } })
+          ? router.navigate({ pathname: "/master-data", params: { collection } })
           : openNewItemForm(collection)
       }
       style={styles.step}

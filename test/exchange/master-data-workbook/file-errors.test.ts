@@ -55,3 +55,7 @@ test("a sheet with 10,000 items is accepted", () => {
 test("a sheet with 10,001 items is rejected", () => {
   expect(parseSheets({ Operators: createOperatorRows(10_001) }).errorCode).toBe("tooManyRows");
 });
+
+test("an extra sheet above 20,000 rows is rejected", () => {
+  expect(parseSheets({ Register: createOperatorRows(20_000) }).errorCode).toBe("tooManyRows");
+});

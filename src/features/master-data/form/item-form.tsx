@@ -1,5 +1,5 @@
-import Archive02Icon from "@hugeicons/core-free-icons/Archive02Icon";
 import FileSpreadsheetIcon from "@hugeicons/core-free-icons/FileSpreadsheetIcon";
+import ViewOffSlashIcon from "@hugeicons/core-free-icons/ViewOffSlashIcon";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 
@@ -78,7 +78,7 @@ export function ItemForm<Collection extends MasterDataCollection, Values extends
     >
       {item.active === false && (
         <Notice
-          icon={Archive02Icon}
+          icon={ViewOffSlashIcon}
           title={t("terms.inactive")}
           message={t("masterData.inactiveMessage")}
         >
@@ -101,7 +101,7 @@ export function ItemForm<Collection extends MasterDataCollection, Values extends
       {item.active && (
         <Button
           variant="secondary"
-          icon={Archive02Icon}
+          icon={ViewOffSlashIcon}
           label={t(`${keyPrefix}.deactivate`)}
           onPress={() => void setActive(false)}
         />

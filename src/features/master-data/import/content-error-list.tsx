@@ -1,6 +1,6 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import {
   formatErrorCell,
@@ -8,16 +8,19 @@ import {
   type ContentError,
 } from "@/exchange/master-data-workbook/content-error";
 import { useLocalization } from "@/i18n/use-localization";
+import { spacing } from "@/theme/tokens";
 import { ListRow } from "@/ui/list-row";
+import { PageSection } from "@/ui/page-section";
 import { Text } from "@/ui/text";
 
 import { ImportHeading } from "./import-heading";
 
-export function ContentErrorList({
-  errors,
-}: {
+type ContentErrorListProps = {
   readonly errors: readonly ContentError[];
-}): ReactElement {
+  readonly footer: ReactNode;
+};
+
+export function ContentErrorList({ errors, footer }: ContentErrorListProps): ReactElement {
   const { t } = useLocalization();
   return (
     <FlashList
@@ -30,6 +33,8 @@ export function ContentErrorList({
           message={`${t("masterDataImport.unchanged")} ${t("masterDataImport.correctErrors")}`}
         />
       }
+      ListFooterComponent={<PageSection>{footer}</PageSection>}
+      contentContainerStyle={{ paddingBottom: spacing.lg }}
       renderItem={({ item: error }) => (
         <ListRow title={formatErrorLocation(error, t)} subtitle={formatErrorCell(error, t)}>
           <Text color="error">{error.message}</Text>

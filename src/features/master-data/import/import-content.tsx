@@ -64,7 +64,7 @@ export function ImportContent({ flow }: { readonly flow: ImportFlow }): ReactEle
         <ImportReport summary={state.summary} skippedContent={state.workbook.skippedContent} />
       );
     case "invalidContent":
-      return <ContentErrorList errors={state.errors} />;
+      return <ContentErrorList errors={state.errors} footer={sourcesButton} />;
     case "fileNotFound":
       return (
         <StatusMessage

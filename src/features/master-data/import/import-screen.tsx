@@ -45,7 +45,7 @@ function getRecoveryAction(flow: ImportFlow, t: Translate): ButtonProps | undefi
       onPress: () => {
         // After the sign-in, the grower returns to the sources instead of an outdated failure.
         flow.showSources();
-        router.push("/link?mode=reconnect");
+        router.navigate("/link?mode=reconnect");
       },
     };
   }

@@ -27,7 +27,7 @@ export function ItemRow({ collection, row }: ItemRowProps): ReactElement {
       subtitle={row.details}
       trailing={!isNarrow && sourceBadge}
       onPress={() =>
-        router.push({ pathname: "/master-data/item", params: { collection, id: row.id } })
+        router.navigate({ pathname: "/master-data/item", params: { collection, id: row.id } })
       }
     >
       {(isNarrow || row.isWaitingPeriodUnknown) && (

@@ -27,7 +27,7 @@ export function LastImportRow(): ReactElement {
       }
       hasChevron
       onPress={() =>
-        router.push(isLinked ? "/master-data/import?source=folder" : "/master-data/import")
+        router.navigate(isLinked ? "/master-data/import?source=folder" : "/master-data/import")
       }
     />
   );

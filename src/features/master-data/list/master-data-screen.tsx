@@ -1,3 +1,4 @@
+import FileSpreadsheetIcon from "@hugeicons/core-free-icons/FileSpreadsheetIcon";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +9,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectMasterData } from "@/store/master-data/master-data-slice";
 import { spacing } from "@/theme/tokens";
 import { ChipGroup } from "@/ui/chip-group";
+import { IconButton } from "@/ui/icon-button";
 import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 
@@ -21,7 +23,16 @@ export function MasterDataScreen(): ReactElement {
   const masterData = useAppSelector(selectMasterData);
   return (
     <Screen>
-      <ScreenHeader title={t("masterData.title")} />
+      <ScreenHeader
+        title={t("masterData.title")}
+        actions={
+          <IconButton
+            icon={FileSpreadsheetIcon}
+            accessibilityLabel={t("masterDataImport.otherSources")}
+            onPress={() => router.navigate("/master-data/import")}
+          />
+        }
+      />
       <View style={styles.collections}>
         <ChipGroup
           accessibilityLabel={t("masterData.title")}

@@ -68,7 +68,7 @@ export const workbook: typeof english = {
   },
   errors: {
     missingSheet:
-      "Dieses Blatt fehlt. Legen Sie es an oder benennen Sie eines von diesen um: {{sheetNames}}.",
+      "Dieses Blatt fehlt. Legen Sie es an oder korrigieren Sie den Namen. Die Datei enthält: {{sheetNames}}.",
     duplicateSheet:
       "Blatt {{sheetName}} steht für dieselben Daten. Benennen Sie eines um oder löschen Sie es.",
     missingColumn:

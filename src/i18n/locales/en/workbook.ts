@@ -65,7 +65,8 @@ export const workbook = {
     value: "“{{value}}”",
   },
   errors: {
-    missingSheet: "This sheet is missing. Add it, or rename one of these: {{sheetNames}}.",
+    missingSheet:
+      "This sheet is missing. Add it, or correct its name. The file has: {{sheetNames}}.",
     duplicateSheet: "Sheet {{sheetName}} is for the same data. Rename or delete one of them.",
     missingColumn: "The column “{{header}}” is missing. Add it, or correct its heading.",
     duplicateColumn: "Column {{letter}} is for the same data. Rename or delete one of them.",

@@ -67,7 +67,8 @@ export const workbook: typeof english = {
     value: "«{{value}}»",
   },
   errors: {
-    missingSheet: "Questo foglio manca. Aggiungilo o rinomina uno di questi: {{sheetNames}}.",
+    missingSheet:
+      "Questo foglio manca. Aggiungilo o correggine il nome. Il file contiene: {{sheetNames}}.",
     duplicateSheet:
       "Il foglio {{sheetName}} indica gli stessi dati. Rinomina o elimina uno dei due.",
     missingColumn: "Manca la colonna «{{header}}». Aggiungila o correggi l’intestazione.",
