@@ -63,6 +63,7 @@ const KIND_SYNONYMS: Record<ProductKind, string[]> = {
   ),
 };
 
+/** "Fruit" leaves a stored species unchanged, whereas "Other fruit" clears it. */
 export const findCrop = createNameLookup<Pick<Plot, "crop" | "eppoCode">>([
   [{ crop: "fruit" }, FRUIT_NAMES],
   [{ crop: "fruit", eppoCode: undefined }, listTranslations((t) => t("terms.otherFruit"))],

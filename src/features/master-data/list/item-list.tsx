@@ -1,6 +1,6 @@
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
-import { FlashList } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { MasterDataCollection, MasterDataItem } from "@/domain/master-data";
@@ -15,7 +15,12 @@ import { SearchField } from "@/ui/search-field";
 import { SectionHeader } from "@/ui/section-header";
 
 import { COLLECTION_ICONS, openNewItemForm } from "../collections";
-import { createItemRows, searchItemRows, type ItemRowView } from "./item-list-view";
+import {
+  createItemRows,
+  searchItemRows,
+  type ItemListEntry,
+  type ItemRowView,
+} from "./item-list-view";
 import { ItemRow } from "./item-row";
 import { LastImportRow } from "./last-import-row";
 
@@ -28,7 +33,13 @@ export function ItemList({ collection, items }: ItemListProps): ReactElement {
   const { t, formatNumber } = useLocalization();
   const paddingBottom = useFloatingButtonPadding();
   const [query, setQuery] = useState("");
+  const listRef = useRef<FlashListRef<ItemListEntry>>(null);
   const rows = useItemRows(items);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToTop({ animated: false });
+  }
 
   if (items.length === 0) {
     return <EmptyItemList collection={collection} />;
@@ -39,10 +50,11 @@ export function ItemList({ collection, items }: ItemListProps): ReactElement {
         <SearchField
           placeholder={t(`masterData.${collection}.search`)}
           query={query}
-          onChangeQuery={setQuery}
+          onChangeQuery={changeQuery}
         />
       </View>
       <FlashList
+        ref={listRef}
         data={searchItemRows(rows, query)}
         keyExtractor={(entry) => (entry.type === "item" ? `item:${entry.id}` : entry.type)}
         getItemType={(entry) => entry.type}

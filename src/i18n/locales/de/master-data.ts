@@ -66,7 +66,7 @@ export const masterData: typeof english = {
   importFromFolder: "Aus Ordner importieren",
   importSpreadsheet: "Tabelle importieren",
   lastImport: "Letzter Import: {{time}}",
-  neverImported: "Noch kein Import auf diesem Handy",
+  neverImported: "Hier noch kein Import",
   source: { file: "aus Datei", manual: "manuell" },
   waitingDays_one: "Wartezeit {{count}} Tag",
   waitingDays_other: "Wartezeit {{count}} Tage",

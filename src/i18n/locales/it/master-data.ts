@@ -66,7 +66,7 @@ export const masterData: typeof english = {
   importFromFolder: "Importa dalla cartella",
   importSpreadsheet: "Importa un foglio di calcolo",
   lastImport: "Ultima importazione: {{time}}",
-  neverImported: "Nessuna importazione su questo telefono",
+  neverImported: "Ancora nessuna importazione qui",
   source: { file: "da file", manual: "manuale" },
   waitingDays_one: "carenza {{count}} giorno",
   waitingDays_other: "carenza {{count}} giorni",
