@@ -8,7 +8,8 @@ import { getLocalization, type Localization } from "@/i18n/localization";
 import { MASTER_DATA_FILE_NAME, MIME_TYPES, type ExchangeFile } from "../exchange-file";
 import { createNumberCell, createTextCell, HEADER_STYLE, type CellStyle } from "../xlsx/cells";
 import { writeWorkbook, type WorkbookRow, type WorkbookSheet } from "../xlsx/write-workbook";
-import { SHEET_DEFINITIONS, type ColumnDefinition, type FieldName } from "./sheet-definitions";
+import type { ColumnDefinition, FieldName } from "./column-definitions";
+import { SHEET_DEFINITIONS } from "./sheet-definitions";
 
 type RowValues = Partial<Record<FieldName, string | number>>;
 

@@ -2,9 +2,9 @@ import { utils } from "xlsx/dist/xlsx.mini.min";
 
 import { groupBy } from "@/domain/collections";
 
+import type { ColumnDefinition, FieldName } from "./column-definitions";
 import { createNameLookup, listTranslations } from "./names";
 import type { Row } from "./read-sheets";
-import type { ColumnDefinition, FieldName } from "./sheet-definitions";
 
 /** The header is searched among this many leading rows with content. */
 const MAX_TITLE_ROW_COUNT = 50;

@@ -3,11 +3,12 @@ import type { MasterDataCollection } from "@/domain/master-data";
 import type { Translate } from "@/i18n/translator";
 
 import { classifyRow } from "./classify-row";
+import type { ColumnDefinition } from "./column-definitions";
 import type { ContentError } from "./content-error";
 import { findHeader, preferStandardNames, type Column, type Header } from "./find-header";
 import { createNameLookup, listTranslations } from "./names";
 import type { Row, Sheet } from "./read-sheets";
-import { SHEET_DEFINITIONS, type ColumnDefinition } from "./sheet-definitions";
+import { SHEET_DEFINITIONS } from "./sheet-definitions";
 
 /** The parts of a sheet that the importer did not read. The grower sees them after the import. */
 export type SkippedContent = {

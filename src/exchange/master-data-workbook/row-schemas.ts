@@ -5,8 +5,8 @@ import { getPlantingYearLimits, ITEM_LIMITS } from "@/domain/master-data-limits"
 import type { Localization } from "@/i18n/localization";
 
 import { createCellSchemas } from "./cell-schemas";
+import type { FieldName } from "./column-definitions";
 import type { FieldCell } from "./read-quantity";
-import type { FieldName } from "./sheet-definitions";
 import {
   addPerHectareNames,
   AREA_UNITS,
