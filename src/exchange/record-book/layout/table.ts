@@ -18,6 +18,8 @@ export type ColumnLayout = {
   readonly format?: string;
   /** For dates and short codes. By default, text is left-aligned and numbers are right-aligned. */
   readonly isCentered?: boolean;
+  /** Widens a text column to its longest value, so that a code is not split across lines. */
+  readonly isIdentifier?: boolean;
 };
 
 export type TableColumn<Row> = ColumnLayout & {

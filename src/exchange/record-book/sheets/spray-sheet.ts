@@ -78,6 +78,7 @@ function createColumns(context: BookContext): TableColumn<SprayRow>[] {
     {
       header: t("recordBook.column.registrationNo"),
       width: 7.2,
+      isIdentifier: true,
       getValue: (row) => row.line.product.registrationNo,
     },
     {

@@ -1,8 +1,13 @@
 import { sumBy } from "@/domain/collections";
 import { createBookContext, NUMBER_FORMATS } from "@/exchange/record-book/book-context";
+import { calculateColumnWidths } from "@/exchange/record-book/layout/column-widths";
 import { createTable } from "@/exchange/record-book/layout/table";
 import { createTableSheet } from "@/exchange/record-book/layout/table-sheet";
-import { calculateRowHeight, PAGE_WIDTH } from "@/exchange/record-book/layout/text-metrics";
+import {
+  calculateRowHeight,
+  PAGE_WIDTH,
+  wrapText,
+} from "@/exchange/record-book/layout/text-metrics";
 import type { WorkbookRow } from "@/exchange/xlsx/write-workbook";
 import { createSeasonExport } from "@test/support/season-output";
 
@@ -60,4 +65,15 @@ test("a footnote with many lines continues in further rows", () => {
 
   expect(footnoteRows.map((row) => row[1]?.value).join("")).toBe(note);
   expect(Math.max(...footnoteRows.map(getRowHeight))).toBeLessThan(EXCEL_MAX_ROW_HEIGHT);
+});
+
+test("an identifier column is wide enough for a nine-character registration number", () => {
+  const columns = [
+    { header: "Number", width: 1, isIdentifier: true, getValue: () => "024560-00" },
+    { header: "Name", width: 100, getValue: () => "Captan" },
+  ];
+
+  const [identifierWidth] = calculateColumnWidths(createTable(columns, [{}]));
+
+  expect(wrapText("024560-00", identifierWidth, {})).toHaveLength(1);
 });
