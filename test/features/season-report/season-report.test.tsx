@@ -189,3 +189,11 @@ describe("plot season", () => {
     expect(screen.getByText("This page does not exist")).toBeOnTheScreen();
   });
 });
+
+test("a book without a farm name leads to the farm details", async () => {
+  await renderApp({ sentRecords: [createSpray()], initialUrl: "/book" });
+
+  await pressButton("Add farm details");
+
+  expect(screen.getByLabelText("Farm name")).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import Share03Icon from "@hugeicons/core-free-icons/Share03Icon";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { sumAreaHa } from "@/domain/amounts";
@@ -47,6 +48,7 @@ export function RecordBookScreen(): ReactElement {
             <>
               <PageSection>
                 <RecordCounts />
+                {hasRecords && book.profile.name === "" && <FarmNameNotice />}
                 {!hasRecords && (
                   <Notice
                     title={t("seasonReport.noEntries", { season })}
@@ -82,6 +84,23 @@ function RecordCounts(): ReactElement {
     };
   });
   return <StatisticsCard statistics={statistics} />;
+}
+
+function FarmNameNotice(): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <Notice
+      tone="info"
+      title={t("seasonReport.book.noFarmName.title")}
+      message={t("seasonReport.book.noFarmName.message")}
+    >
+      <Button
+        variant="outline"
+        label={t("seasonReport.book.noFarmName.action")}
+        onPress={() => router.navigate("/settings/farm")}
+      />
+    </Notice>
+  );
 }
 
 function ShareFooter({ season }: { readonly season: number }): ReactElement {

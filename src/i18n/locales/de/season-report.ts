@@ -8,6 +8,11 @@ export const seasonReport: typeof english = {
     title: "Betriebsheft",
     share: "Betriebsheft teilen",
     plots: "Anlagen",
+    noFarmName: {
+      title: "Auf dem Deckblatt fehlt der Hofname",
+      message: "Bei der Kontrolle muss ersichtlich sein, wem das Betriebsheft gehört.",
+      action: "Betriebsdaten ergänzen",
+    },
     counts: {
       spray: "Spritzungen",
       fertilization: "Düngungen",

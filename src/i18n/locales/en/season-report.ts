@@ -6,6 +6,11 @@ export const seasonReport = {
     title: "Record book",
     share: "Share record book",
     plots: "Plots",
+    noFarmName: {
+      title: "The cover has no farm name",
+      message: "An inspector needs to see whose book it is.",
+      action: "Add farm details",
+    },
     counts: {
       spray: "Sprays",
       fertilization: "Fertilizing",

@@ -8,6 +8,11 @@ export const seasonReport: typeof english = {
     title: "Quaderno di campagna",
     share: "Condividi il quaderno",
     plots: "Appezzamenti",
+    noFarmName: {
+      title: "In copertina manca il nome dell’azienda",
+      message: "Al controllo deve risultare di chi è il quaderno.",
+      action: "Aggiungi i dati aziendali",
+    },
     counts: {
       spray: "Trattamenti",
       fertilization: "Concimi",
