@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import { CAPTAN, LOWER_MEADOW, MASTER_DATA, OPERATOR_ONE } from "@test/support/fixtures";
 import {
   buildWorkbook,

@@ -1,12 +1,12 @@
 import { z } from "zod";
 
+import { fieldRevisionsSchema } from "./field-revisions";
 import { LANGUAGES } from "./language";
-import { revisionSchema } from "./revision";
 import { textSchema } from "./text";
 
 /** The settings that all devices of a farm share. An empty string is a field that is not set. */
 export const farmProfileSchema = z.object({
-  revision: revisionSchema,
+  ...fieldRevisionsSchema.shape,
   name: textSchema,
   farmNo: textSchema,
   address: textSchema,
@@ -18,7 +18,7 @@ export const farmProfileSchema = z.object({
 
 export type FarmProfile = z.infer<typeof farmProfileSchema>;
 
-/** Revision 0 loses against the profile of any device on which it was edited. */
+/** Revision 0 loses against any edit on any device. */
 export const DEFAULT_FARM_PROFILE: FarmProfile = {
   revision: 0,
   name: "",

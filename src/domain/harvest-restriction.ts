@@ -5,7 +5,7 @@ import type { FarmBook } from "./farm-book";
 import type { FarmProfile } from "./farm-profile";
 import { getSeason, type LocalDate } from "./local-date";
 import type { Crop, MasterDataIndex } from "./master-data";
-import { findMatchingPlotIds } from "./plot-matching";
+import { createPlotMatcher, getPlotMatchKey, type PlotMatcher } from "./plot-matching";
 import type { HarvestDelivery, RecordInput, SprayRecord } from "./record";
 import { getSnapshotItem, type PlotSnapshot } from "./snapshot";
 import { calculateWaitingPeriod, getClearanceStatus, type WaitingPeriod } from "./waiting-period";
@@ -26,7 +26,9 @@ export type RestrictedDelivery = {
 
 // `listRecords` returns the same array until a record changes, so a season is indexed once.
 const indexSpraysByPlot = weakMapMemoize((sprays: readonly SprayRecord[]) =>
-  groupByEach(sprays, (spray) => spray.plotIds),
+  groupByEach(sprays, (spray) =>
+    spray.snapshot.plots.flatMap((plot) => [plot.id, getPlotMatchKey(plot)]),
+  ),
 );
 
 // Date arithmetic dominates a check, and each spray is checked for many plots and deliveries.
@@ -69,8 +71,8 @@ export function findRestrictedDeliveries(book: FarmBook, spray: Spray): Restrict
     .filter((delivery) => delivery.date >= spray.date)
     .flatMap((delivery) => {
       const plot = getSnapshotItem(delivery.snapshot.plots, delivery.plotId);
-      const plotIds = findMatchingPlotIds(plot, book.masterData);
-      const restriction = findSprayRestriction(book, spray, plotIds, delivery.date);
+      const matcher = createPlotMatcher(plot, book.masterData);
+      const restriction = findSprayRestriction(book, spray, matcher, delivery.date);
       return restriction === undefined ? [] : { delivery, restriction };
     });
 }
@@ -81,30 +83,38 @@ function findPlotRestrictions(
   seasons: readonly number[],
   getHarvestDate: (spray: Spray) => LocalDate,
 ): HarvestRestriction[] {
-  const plotIds = findMatchingPlotIds(plot, book.masterData);
+  const matcher = createPlotMatcher(plot, book.masterData);
   const sprays = seasons.flatMap((season) => {
     const spraysByPlot = indexSpraysByPlot(book.listRecords("spray", season));
-    return [...plotIds].flatMap((plotId) => spraysByPlot.get(plotId) ?? []);
+    return matcher.lookupKeys.flatMap((key) => spraysByPlot.get(key) ?? []);
   });
   return [...new Set(sprays)]
-    .map((spray) => findSprayRestriction(book, spray, plotIds, getHarvestDate(spray)))
+    .map((spray) => findSprayRestriction(book, spray, matcher, getHarvestDate(spray)))
     .filter((restriction) => restriction !== undefined)
-    .sort((first, second) => getEndDate(second).localeCompare(getEndDate(first)));
+    .sort(compareLatestEndFirst);
 }
 
 function findSprayRestriction(
   book: FarmBook,
   spray: Spray,
-  plotIds: ReadonlySet<string>,
+  matcher: PlotMatcher,
   harvestDate: LocalDate,
 ): HarvestRestriction | undefined {
-  const sprayedPlot = spray.snapshot.plots.find((plot) => plotIds.has(plot.id));
-  if (sprayedPlot === undefined) {
-    return undefined;
-  }
-  const period = getWaitingPeriod(book.masterData, book.profile, sprayedPlot.crop, spray);
-  const status = getClearanceStatus(spray.date, period, harvestDate);
-  return status === "clear" ? undefined : { status, spray, period };
+  // If the plot's crop was corrected after the spray, the longer of both crops' periods applies.
+  const crops = spray.snapshot.plots
+    .filter(matcher.isMatch)
+    .flatMap((plot) => [plot.crop, book.masterData.plots.get(plot.id)?.crop ?? plot.crop]);
+  return [...new Set(crops)]
+    .flatMap((crop): HarvestRestriction[] => {
+      const period = getWaitingPeriod(book.masterData, book.profile, crop, spray);
+      const status = getClearanceStatus(spray.date, period, harvestDate);
+      return status === "clear" ? [] : [{ status, spray, period }];
+    })
+    .sort(compareLatestEndFirst)[0];
+}
+
+function compareLatestEndFirst(first: HarvestRestriction, second: HarvestRestriction): number {
+  return getEndDate(second).localeCompare(getEndDate(first));
 }
 
 function getEndDate(restriction: HarvestRestriction): LocalDate {

@@ -1,4 +1,5 @@
 import { indexById } from "./collections";
+import { reviseFields } from "./field-revisions";
 import type {
   ItemInput,
   MasterData,
@@ -7,7 +8,6 @@ import type {
   MasterDataItem,
   Plot,
 } from "./master-data";
-import { reviseItem } from "./master-data-changes";
 
 export type CollectionSummary = {
   readonly fileItemCount: number;
@@ -54,12 +54,12 @@ function planCollection<Item extends MasterDataItem>(
   const upsertedItems = inputs.flatMap((input) => {
     const previous = currentById.get(input.id);
     const content = { ...previous, ...input, active: true, source: "file" as const };
-    return reviseItem(previous, content, now) ?? [];
+    return reviseFields(previous, content, now) ?? [];
   });
   const activeImportedItems = currentItems.filter((item) => item.active && item.source === "file");
   const deactivatedItems = activeImportedItems
     .filter((item) => !inputIds.has(item.id))
-    .flatMap((item) => reviseItem(item, { ...item, active: false }, now) ?? []);
+    .flatMap((item) => reviseFields(item, { ...item, active: false }, now) ?? []);
 
   return {
     items: [...upsertedItems, ...deactivatedItems],

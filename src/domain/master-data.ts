@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { indexById } from "./collections";
+import { groupBy, indexById } from "./collections";
+import { fieldRevisionsSchema, mergeFields, type FieldRevisions } from "./field-revisions";
 import { MAX_AREA_HA, MAX_WAITING_DAYS, MIN_AREA_HA, MIN_PLANTING_YEAR } from "./limits";
-import { mergeByRevision, revisionSchema } from "./revision";
 import { EPPO_CODES } from "./species";
 import { requiredTextSchema, textSchema } from "./text";
 
@@ -22,7 +22,7 @@ const itemSchema = z.object({
   name: requiredTextSchema,
   active: z.boolean(),
   source: z.enum(["file", "manual"]),
-  revision: revisionSchema,
+  ...fieldRevisionsSchema.shape,
 });
 
 export const plotSchema = itemSchema.extend({
@@ -70,7 +70,9 @@ export type Operator = z.infer<typeof operatorSchema>;
 
 type ItemByCollection = { plots: Plot; products: Product; operators: Operator };
 
-export type MasterDataCollection = keyof ItemByCollection;
+export const MASTER_DATA_COLLECTIONS = ["plots", "products", "operators"] as const;
+
+export type MasterDataCollection = (typeof MASTER_DATA_COLLECTIONS)[number];
 
 export type MasterDataItem<Collection extends MasterDataCollection = MasterDataCollection> =
   ItemByCollection[Collection];
@@ -78,7 +80,10 @@ export type MasterDataItem<Collection extends MasterDataCollection = MasterDataC
 export type MasterData = { [Collection in MasterDataCollection]: MasterDataItem<Collection>[] };
 
 /** The fields of an item that a form or a workbook row supplies. */
-export type ItemInput<Item extends MasterDataItem> = Omit<Item, "active" | "source" | "revision">;
+export type ItemInput<Item extends MasterDataItem> = Omit<
+  Item,
+  "active" | "source" | keyof FieldRevisions
+>;
 
 /** The content of a master data workbook. */
 export type MasterDataInput = {
@@ -101,8 +106,14 @@ export function indexMasterData(masterData: MasterData): MasterDataIndex {
 
 export function mergeMasterData(sources: readonly MasterData[]): MasterData {
   return {
-    plots: [...mergeByRevision(sources.map((source) => source.plots)).values()],
-    products: [...mergeByRevision(sources.map((source) => source.products)).values()],
-    operators: [...mergeByRevision(sources.map((source) => source.operators)).values()],
+    plots: mergeItems(sources.flatMap((source) => source.plots)),
+    products: mergeItems(sources.flatMap((source) => source.products)),
+    operators: mergeItems(sources.flatMap((source) => source.operators)),
   };
+}
+
+function mergeItems<Item extends MasterDataItem>(items: readonly Item[]): Item[] {
+  return [...groupBy(items, (item) => item.id).values()].map((copies) =>
+    copies.reduce((merged, copy) => mergeFields(merged, copy)),
+  );
 }

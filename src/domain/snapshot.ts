@@ -3,7 +3,13 @@ import { z } from "zod";
 import { operatorSchema, plotSchema, productSchema, type MasterDataIndex } from "./master-data";
 import { isEqualContent } from "./revision";
 
-const ITEM_METADATA = { active: true, source: true, revision: true } as const;
+const ITEM_METADATA = {
+  active: true,
+  source: true,
+  revision: true,
+  baseRevision: true,
+  fieldRevisions: true,
+} as const;
 
 const plotSnapshotSchema = plotSchema.omit({ ...ITEM_METADATA, plantingYear: true });
 const productSnapshotSchema = productSchema.omit({ ...ITEM_METADATA, openingStock: true });

@@ -14,8 +14,8 @@ const MAX_SUGGESTION_COUNT = 6;
 
 export type DoseSuggestion = {
   readonly dose: EnteredDose;
-  readonly date: LocalDate;
-  readonly recordId: string;
+  readonly dosePerHa: number;
+  readonly record: ApplicationRecord;
 };
 
 /** Yields the records of the latest seasons, newest first. A season is sorted only if it is reached. */
@@ -124,7 +124,7 @@ export function findLastDose(
     const hasEqualUnit =
       getSnapshotItem(record.snapshot.products, product.id).unit === product.unit;
     return hasEqualUnit && coversCrops(book, record, plots)
-      ? { dose: getEnteredDose(line, product.unit), date: record.date, recordId: record.id }
+      ? { dose: getEnteredDose(line, product.unit), dosePerHa: line.dosePerHa, record }
       : undefined;
   });
 }

@@ -12,19 +12,19 @@ import { Touchable } from "./touchable";
 type DisclosureProps = {
   readonly label: string;
   readonly isInitiallyExpanded?: boolean;
-  /** Expands the content, so an error inside it is never hidden. */
-  readonly hasError?: boolean;
+  /** Keeps the content expanded, for an error or a value that must not be hidden. */
+  readonly mustExpand?: boolean;
   readonly children: ReactNode;
 };
 
 export function Disclosure({
   label,
   isInitiallyExpanded = false,
-  hasError = false,
+  mustExpand = false,
   children,
 }: DisclosureProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  if (hasError && !isExpanded) {
+  if (mustExpand && !isExpanded) {
     setIsExpanded(true);
   }
   return (

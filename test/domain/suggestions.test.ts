@@ -33,9 +33,9 @@ describe("values of the same crop", () => {
 
   test("the last dose skips a newer spray on another crop", () => {
     expect(findLastDose(book, "spray", CAPTAN, [MILL_FIELD])).toEqual({
-      recordId: book.listRecords("spray", 2025)[0].id,
+      record: book.listRecords("spray", 2025)[0],
       dose: { value: 1.8, unit: "kg", basis: "ha" },
-      date: "2025-07-01",
+      dosePerHa: 1.8,
     });
   });
 

@@ -65,14 +65,6 @@ describe("restrictions on a delivery", () => {
     );
   });
 
-  test("a plot whose id changed in the workbook keeps its waiting period", () => {
-    const plot = { ...LOWER_MEADOW, id: "new-id" };
-    const masterData = { plots: [{ ...LOWER_MEADOW, active: false }, plot] };
-    expect(
-      listStatuses(createTestBook([createSpray()], { masterData }), "2026-08-15", plot),
-    ).toEqual(["waiting"]);
-  });
-
   test("a later spray does not restrict", () => {
     expect(
       listStatuses(createTestBook([createSpray({ date: "2026-10-10" })]), "2026-09-15"),
@@ -124,4 +116,37 @@ test("a December spray finds a delivery in the next season", () => {
   expect(
     findRestrictedDeliveries(createTestBook([delivery]), createSpray({ date: "2026-12-20" })),
   ).toMatchObject([{ delivery }]);
+});
+
+describe("a master data change does not end a waiting period", () => {
+  function createBook(plots, spray = createSpray()) {
+    return createTestBook([spray], { masterData: { plots } });
+  }
+
+  test("the workbook changes the plot's id and area", () => {
+    const plot = { ...LOWER_MEADOW, id: "new-id", areaHa: 1.19 };
+    const book = createBook([{ ...LOWER_MEADOW, active: false }, plot]);
+    expect(listStatuses(book, "2026-08-15", plot)).toEqual(["waiting"]);
+  });
+
+  test("the workbook gives the plot's id to another plot", () => {
+    const plot = { ...LOWER_MEADOW, id: MILL_FIELD.id };
+    const book = createBook([{ ...MILL_FIELD, id: LOWER_MEADOW.id }, plot]);
+    expect(listStatuses(book, "2026-08-15", plot)).toEqual(["waiting"]);
+  });
+
+  test("the sprayed manual copy of an imported plot is renamed", () => {
+    const manualPlot = { ...LOWER_MEADOW, id: "manual-id", source: "manual" as const };
+    const book = createBook(
+      [{ ...manualPlot, name: "Old" }, LOWER_MEADOW],
+      createSpray({ plots: [manualPlot] }),
+    );
+    expect(listStatuses(book, "2026-08-15")).toEqual(["waiting"]);
+  });
+
+  test("the crop is corrected to one that waits longer", () => {
+    const plot = { ...LOWER_MEADOW, crop: "wine" as const };
+    const book = createBook([plot], createProductSpray({ ...CAPTAN, wineWaitingDays: 56 }));
+    expect(listStatuses(book, "2026-09-01", plot)).toEqual(["waiting"]);
+  });
 });

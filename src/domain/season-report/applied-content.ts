@@ -2,9 +2,9 @@ import { AMOUNT_DECIMAL_COUNT, getTreatedAreaPercent } from "../amounts";
 import { sumBy } from "../collections";
 import { roundDecimal } from "../decimal";
 import type { MasterDataIndex } from "../master-data";
+import { getPrimaryPlotId } from "../primary-plot";
 import type { ApplicationRecord, ProductLine } from "../record";
 import { resolveProduct, type ResolvedProduct } from "../record-references";
-import { getPrimaryPlotId } from "./primary-plot";
 
 type ContentCalculator = (dosePerHa: number, product: ResolvedProduct) => number;
 

@@ -35,6 +35,11 @@ export type AuditFinding =
       readonly product: ResolvedProduct;
       readonly records: readonly SprayRecord[];
     }
+  | {
+      readonly kind: "missingTarget";
+      readonly spray: SprayRecord;
+      readonly product: ResolvedProduct;
+    }
   | { readonly kind: "excessCopper"; readonly plot: PlotSnapshot; readonly totalKgPerHa: number }
   | { readonly kind: "stockShortfall"; readonly balance: StockBalance }
   | {

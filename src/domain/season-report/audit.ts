@@ -1,6 +1,6 @@
 import type { FarmBook } from "../farm-book";
 import { findHarvestRestrictions, type HarvestRestriction } from "../harvest-restriction";
-import type { HarvestDelivery } from "../record";
+import type { HarvestDelivery, SprayRecord } from "../record";
 import { resolvePlot } from "../record-references";
 import type { PlotSnapshot } from "../snapshot";
 import { auditDeliveryNotes, auditDuplicateApplications } from "./audit-duplicates";
@@ -48,6 +48,7 @@ export function auditSeason({ book, season, plotTotals, stock }: AuditInput): Au
     ...auditRequiredField(book, sprays, "certificateNo"),
     ...auditRequiredField(book, sprays, "eppoCode"),
     ...auditRequiredField(book, sprays, "parcelNo"),
+    ...sprays.flatMap(auditTarget),
     ...stock.flatMap(auditStockBalance),
   ];
 }
@@ -55,6 +56,11 @@ export function auditSeason({ book, season, plotTotals, stock }: AuditInput): Au
 function auditDeliveryDate({ delivery, plot, restrictions }: CheckedDelivery): AuditFinding[] {
   const longest = restrictions.find(({ status }) => status === "waiting")?.period.longest;
   return longest ? [{ kind: "earlyDelivery", delivery, plot, ...longest }] : [];
+}
+
+function auditTarget(spray: SprayRecord): AuditFinding[] {
+  const product = spray.snapshot.products.find(({ kind }) => kind === "pesticide");
+  return product && spray.target === "" ? [{ kind: "missingTarget", spray, product }] : [];
 }
 
 function auditStockBalance(balance: StockBalance): AuditFinding[] {

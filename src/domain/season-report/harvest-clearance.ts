@@ -2,10 +2,10 @@ import { indexById } from "../collections";
 import type { FarmBook } from "../farm-book";
 import { findUnexpiredRestrictions, type HarvestRestriction } from "../harvest-restriction";
 import type { LocalDate } from "../local-date";
+import { listActivePrimaryPlots } from "../primary-plot";
 import type { PlotSnapshot, ProductSnapshot } from "../snapshot";
 import { compareByName } from "../text";
 import type { ClearanceStatus, WaitingPeriod } from "../waiting-period";
-import { listActivePrimaryPlots } from "./primary-plot";
 
 const STATUS_ORDER: readonly ClearanceStatus[] = ["unknown", "waiting", "clear"];
 

@@ -1,11 +1,11 @@
 import { groupByEach } from "../collections";
 import type { FarmBook } from "../farm-book";
 import type { MasterDataIndex } from "../master-data";
+import { getPrimaryPlotId } from "../primary-plot";
 import type { ApplicationRecord, HarvestDelivery } from "../record";
 import { compareNewestFirst } from "../record-index";
 import { resolvePlots } from "../record-references";
 import { getSnapshotItem, type PlotSnapshot } from "../snapshot";
-import { getPrimaryPlotId } from "./primary-plot";
 
 /** A record that refers to at least one plot. */
 export type PlotRecord = ApplicationRecord | HarvestDelivery;

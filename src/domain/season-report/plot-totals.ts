@@ -2,6 +2,7 @@ import { calculateNitrogenKgPerHa } from "../amounts";
 import { groupBy } from "../collections";
 import type { FarmBook } from "../farm-book";
 import type { LocalDate } from "../local-date";
+import { listActivePrimaryPlots } from "../primary-plot";
 import type { HarvestDelivery } from "../record";
 import { getSnapshotItem, type PlotSnapshot, type ProductSnapshot } from "../snapshot";
 import { compareByName } from "../text";
@@ -14,7 +15,6 @@ import {
   resolvePrimaryPlot,
   type PlotRecord,
 } from "./plot-records";
-import { listActivePrimaryPlots } from "./primary-plot";
 import { createProductUnitKey } from "./product-unit-key";
 import { sumAmounts } from "./sum-amounts";
 

@@ -1,6 +1,6 @@
 import type { Language } from "@/domain/language";
 import type { MasterData, MasterDataCollection, MasterDataItem } from "@/domain/master-data";
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import { EPPO_CODES } from "@/domain/species";
 import { compareByName } from "@/domain/text";
 import { getLocalization, type Localization } from "@/i18n/localization";

@@ -4,7 +4,7 @@ import UserIcon from "@hugeicons/core-free-icons/UserIcon";
 import { router } from "expo-router";
 
 import type { MasterDataCollection, MasterDataItem } from "@/domain/master-data";
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import type { IconSource } from "@/ui/icon";
 
 export const COLLECTION_ICONS: Record<MasterDataCollection, IconSource> = {

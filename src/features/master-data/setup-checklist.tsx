@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { MasterDataCollection } from "@/domain/master-data";
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppSelector } from "@/store/hooks";
 import { selectMasterData } from "@/store/master-data/master-data-slice";

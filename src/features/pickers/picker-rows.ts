@@ -1,4 +1,5 @@
-import type { MasterDataItem } from "@/domain/master-data";
+import type { MasterDataIndex, MasterDataItem, Plot } from "@/domain/master-data";
+import { getPrimaryPlotId } from "@/domain/primary-plot";
 import { compareByName } from "@/domain/text";
 
 export type PickerRow<Item> =
@@ -13,6 +14,19 @@ export function listOfferedItems<Item extends MasterDataItem>(
   return [...items]
     .filter((item) => item.active || retainedIds.includes(item.id))
     .sort(compareByName);
+}
+
+/** Offers each piece of land once, so that its area cannot be counted twice. */
+export function listOfferedPlots(
+  masterData: MasterDataIndex,
+  retainedIds: readonly string[],
+): Plot[] {
+  const retainedPrimaryIds = retainedIds.map((id) => getPrimaryPlotId(id, masterData));
+  return listOfferedItems(masterData.plots.values(), retainedIds).filter(
+    ({ id }) =>
+      retainedIds.includes(id) ||
+      (getPrimaryPlotId(id, masterData) === id && !retainedPrimaryIds.includes(id)),
+  );
 }
 
 /** Puts recent items first. Headers appear only if both groups have items. */

@@ -6,7 +6,7 @@ import type { PlotSnapshot } from "@/domain/snapshot";
 import { joinDetails } from "@/i18n/localization";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppSelector } from "@/store/hooks";
-import { selectMasterData } from "@/store/master-data/master-data-slice";
+import { selectMasterDataIndex } from "@/store/records/record-selectors";
 import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";
 import { ScreenFooter } from "@/ui/screen-footer";
@@ -15,7 +15,7 @@ import { SheetHeader } from "@/ui/sheet-header";
 import { Text } from "@/ui/text";
 
 import { PickerList, type PickerProps } from "./picker-list";
-import { listOfferedItems } from "./picker-rows";
+import { listOfferedPlots } from "./picker-rows";
 
 type PlotPickerProps = PickerProps & {
   readonly isMultiple: boolean;
@@ -40,14 +40,15 @@ function PlotPickerContent({
   onSelect,
 }: PlotPickerProps): ReactElement {
   const { t, formatArea, formatCrop } = useLocalization();
-  const currentPlots = useAppSelector(selectMasterData).plots;
+  const masterData = useAppSelector(selectMasterDataIndex);
   const [selectedIds, setSelectedIds] = useState([...initialIds]);
   const [cropFilter, setCropFilter] = useState<Crop | "all">("all");
 
-  const plots = listOfferedItems(
-    currentPlots.map((plot) => ({ ...plot, ...retainedPlots.find(({ id }) => id === plot.id) })),
-    [...initialIds, ...retainedPlots.map(({ id }) => id)],
-  );
+  const retainedIds = [...initialIds, ...retainedPlots.map(({ id }) => id)];
+  const plots = listOfferedPlots(masterData, retainedIds).map((plot) => ({
+    ...plot,
+    ...retainedPlots.find(({ id }) => id === plot.id),
+  }));
   const hasBothCrops = CROPS.every((crop) => plots.some((plot) => plot.crop === crop));
   const selectedArea = formatArea(sumAreaHa(plots.filter(({ id }) => selectedIds.includes(id))));
 

@@ -1,7 +1,9 @@
+import { listActivePrimaryPlots } from "@/domain/primary-plot";
 import { MASTER_DATA_FILE_NAME, type ExchangeFile } from "@/exchange/exchange-file";
 import { buildMasterDataWorkbook } from "@/exchange/master-data-workbook/build-master-data-workbook";
 import { joinPath } from "@/services/remote-path";
 
+import { selectMasterDataIndex } from "../records/record-selectors";
 import { getAppLanguage } from "../settings/app-language";
 import { getLinkedDirectory, listDirectory } from "../sync/linked-directory";
 import type { AppThunk } from "../types";
@@ -50,9 +52,13 @@ export function createStarterInDirectory(): AppThunk<Promise<DirectoryResult>> {
 }
 
 export function buildStarterWorkbook(): AppThunk<Promise<ExchangeFile>> {
-  return (_dispatch, getState, services) =>
-    buildMasterDataWorkbook(
-      selectMasterData(getState()),
-      getAppLanguage(getState().settings, services),
+  return (_dispatch, getState, services) => {
+    const state = getState();
+    // With both copies of a plot that two devices added, an import would make them separate land.
+    const plots = listActivePrimaryPlots(selectMasterDataIndex(state));
+    return buildMasterDataWorkbook(
+      { ...selectMasterData(state), plots },
+      getAppLanguage(state.settings, services),
     );
+  };
 }

@@ -1,10 +1,10 @@
+import { reviseFields } from "@/domain/field-revisions";
 import {
   masterDataSchema,
   type ItemInput,
   type MasterDataCollection,
   type MasterDataItem,
 } from "@/domain/master-data";
-import { reviseItem } from "@/domain/master-data-changes";
 
 import { runTransaction } from "../persistence/transaction";
 import { selectMasterDataIndex } from "../records/record-selectors";
@@ -36,11 +36,11 @@ export function setItemActive(
 function updateItem(
   collection: MasterDataCollection,
   itemId: string,
-  createContent: (previous: MasterDataItem | undefined) => object,
+  createContent: (previous: MasterDataItem | undefined) => Record<string, unknown>,
 ): AppThunk<Promise<void>> {
   return runTransaction((dispatch, getState, now) => {
     const previous = selectMasterDataIndex(getState())[collection].get(itemId);
-    const item = reviseItem(previous, createContent(previous), now);
+    const item = reviseFields(previous, createContent(previous), now);
     if (item !== undefined) {
       dispatch(masterDataMerged(changedItemsSchema.parse({ [collection]: [item] })));
     }

@@ -1,14 +1,14 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 
 import { DEFAULT_FARM_PROFILE, type FarmProfile } from "@/domain/farm-profile";
-import { isNewerRevision } from "@/domain/revision";
+import { mergeFields } from "@/domain/field-revisions";
 
 export const profileSlice = createSlice({
   name: "profile",
   initialState: DEFAULT_FARM_PROFILE,
   reducers: {
     profileMerged: (state, action: PayloadAction<FarmProfile>): FarmProfile =>
-      isNewerRevision(action.payload, state) ? action.payload : state,
+      mergeFields(current(state), action.payload),
   },
   selectors: { selectProfile: (state): FarmProfile => state },
 });

@@ -1,5 +1,5 @@
 import { farmProfileSchema, type FarmProfile } from "@/domain/farm-profile";
-import { createRevision, isEqualContent } from "@/domain/revision";
+import { reviseFields, type FieldRevisions } from "@/domain/field-revisions";
 
 import { commitAction, runTransaction } from "../persistence/transaction";
 import type { AppThunk } from "../types";
@@ -14,14 +14,13 @@ export function updateSettings(
 }
 
 export function updateProfile(
-  changes: Partial<Omit<FarmProfile, "revision">>,
+  changes: Partial<Omit<FarmProfile, keyof FieldRevisions>>,
 ): AppThunk<Promise<void>> {
   return runTransaction((dispatch, getState, now) => {
     const profile = selectProfile(getState());
-    const changedProfile = farmProfileSchema.parse({ ...profile, ...changes });
-    if (!isEqualContent(changedProfile, profile)) {
-      const revision = createRevision(profile.revision, now);
-      dispatch(profileMerged({ ...changedProfile, revision }));
+    const revisedProfile = reviseFields(profile, { ...profile, ...changes }, now);
+    if (revisedProfile !== undefined) {
+      dispatch(profileMerged(farmProfileSchema.parse(revisedProfile)));
     }
   });
 }

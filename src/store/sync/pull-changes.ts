@@ -7,7 +7,6 @@ import { entriesStored } from "../records/records-slice";
 import type { RootState } from "../root-reducer";
 import { getAppLanguage } from "../settings/app-language";
 import { profileMerged, selectProfile } from "../settings/profile-slice";
-import { completeProfile } from "./complete-profile";
 import type { ScannedFile } from "./download-device-file";
 import { isOwnFile, type KnownFile } from "./known-file";
 import { createSentEntries } from "./local-entries";
@@ -61,10 +60,11 @@ function mergeScan(
 
     const state = getState();
     const profile = selectProfile(state);
-    if (previousFiles.length === 0 || profile.bookLanguage === undefined) {
-      const remoteProfiles = scan.deviceFiles.flatMap((file) => file.content?.profile ?? []);
-      const appLanguage = getAppLanguage(state.settings, services);
-      dispatch(profileMerged(completeProfile(profile, remoteProfiles, appLanguage)));
+    if (profile.bookLanguage === undefined) {
+      // Without a new revision, this default loses against a grower's choice on any device.
+      dispatch(
+        profileMerged({ ...profile, bookLanguage: getAppLanguage(state.settings, services) }),
+      );
     }
     // Another device may have built the season files while this device's records were unavailable.
     if (previousFiles.some((file) => isOwnFile(file, deviceId) && hasRegressed(file, knownFiles))) {

@@ -179,3 +179,9 @@ describe("duplicates", () => {
     expect(auditRecords([createSpray(), createSpray(overrides)])).toEqual([]);
   });
 });
+
+test("a pesticide spray without a pest is a finding", () => {
+  const spray = createSpray({ target: "" });
+
+  expect(auditRecords([spray])).toMatchObject([{ kind: "missingTarget", spray }]);
+});

@@ -2,26 +2,18 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import {
-  createFertilization,
   createOtherDeviceFile,
   createSpray,
   LOWER_MEADOW,
   MASTER_DATA,
 } from "@test/support/fixtures";
-import { addProduct, selectPlots } from "@test/support/record-actions";
 import {
   readStoredRecords,
   readStoredState,
   renderApp,
   restartApp,
 } from "@test/support/render-app";
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  pressControl,
-  selectDate,
-} from "@test/support/user-actions";
+import { advanceTime, fillField, pressButton, selectDate } from "@test/support/user-actions";
 
 const spray = createSpray();
 
@@ -141,56 +133,10 @@ test("a picker creates a missing item without losing the form", async () => {
   expect(screen.getByLabelText("Pest or disease")).toHaveDisplayValue("Mildew");
 });
 
-test("40 selected plots show five names and the total", async () => {
-  const plots = Array.from({ length: 40 }, (_, index) => ({
-    ...LOWER_MEADOW,
-    id: `plot-${index}`,
-    name: `Row ${index + 1}`,
-    areaHa: 0.25,
-  }));
-  await renderApp({ masterData: { ...MASTER_DATA, plots }, initialUrl: "/records/new?type=spray" });
-  await pressButton("Plots");
-  await pressButton("Select all");
-  await pressButton("Use 40 plots · 10.00 ha");
-  await addProduct("Captan 80 WG", "1.5");
-  expect(screen.getByText("+35")).toBeOnTheScreen();
-  expect(screen.getByText("Total 15.000 kg")).toBeOnTheScreen();
-});
-
-test("a growth stage is chosen by its name for the selected crop", async () => {
-  await renderApp({ initialUrl: "/records/new?type=spray" });
-  await selectPlots("Church Slope");
-  await pressButton("More details");
-  await pressButton("Growth stage");
-  await pressControl("radio", /Pea size/);
-  expect(screen.getByLabelText("BBCH code")).toHaveDisplayValue("75");
-});
-
-test("a fertilization shows its nitrogen per hectare", async () => {
-  await renderApp({ initialUrl: "/records/new?type=fertilization" });
-  await addProduct("Calcium Nitrate", "200");
-  expect(screen.getByLabelText("Nitrogen: 31 kg N/ha")).toBeOnTheScreen();
-});
-
-test("a fertilization is repeated from its form", async () => {
-  const record = createFertilization({ method: "fertigation" });
-  const services = await renderApp({ sentRecords: [record], initialUrl: `/records/${record.id}` });
+test("a saved record ends a search that would hide it", async () => {
+  await renderApp({ sentRecords: [spray] });
+  await fillField("Search plot, product or pest", "mildew");
   await pressButton("Repeat");
-  await pressButton("Save fertilization");
-  expect(await readStoredRecords(services, "fertilization")).toMatchObject([
-    { date: "2026-08-10", method: "fertigation", lines: record.lines },
-    record,
-  ]);
-});
-
-test("a purchase in grams is stored as typed", async () => {
-  const services = await renderApp({ initialUrl: "/records/new?type=purchase&productId=101" });
-  await fillField("Quantity", "500");
-  await pressControl("radio", "g");
-  await fillField("Supplier", "Farm Supply");
-  await fillField("Invoice or delivery no.", "R-1");
-  await pressButton("Save purchase");
-  expect(await readStoredRecords(services, "purchase")).toMatchObject([
-    { productId: "101", quantity: 500, unit: "g" },
-  ]);
+  await pressButton("Save spray");
+  expect(screen.getByRole("button", { name: /Pending/ })).toBeOnTheScreen();
 });

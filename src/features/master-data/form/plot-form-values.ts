@@ -4,8 +4,9 @@ import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { getSeason, type LocalDate } from "@/domain/local-date";
 import type { ItemInput, Plot } from "@/domain/master-data";
 import { getPlantingYearLimits, ITEM_LIMITS } from "@/domain/master-data-limits";
+import { getPlotMatchKey } from "@/domain/plot-matching";
 import { EPPO_CODES, getPlotSpecies, getSpeciesCrop } from "@/domain/species";
-import { createFieldSchemas } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 import type { Localization } from "@/i18n/localization";
 
 import type { EditedItem } from "./item-form";
@@ -47,6 +48,7 @@ export function createPlotFormValues(
 export function createPlotFormSchema(
   localization: Localization,
   today: LocalDate,
+  plots: readonly Plot[],
 ): z.ZodType<ItemInput<Plot>, PlotFormValues> {
   const { t } = localization;
   const fields = createFieldSchemas(localization);
@@ -73,5 +75,15 @@ export function createPlotFormSchema(
         crop: eppoCode === undefined ? "fruit" : getSpeciesCrop(eppoCode),
         eppoCode,
       };
+    })
+    .refine((plot) => !isNewDuplicate(plot, plots), {
+      path: ["name"],
+      error: t("masterData.plotNameTaken"),
     });
+}
+
+/** Plots with the same name and variety count as the same land, so a second one needs another name. */
+function isNewDuplicate(input: ItemInput<Plot>, plots: readonly Plot[]): boolean {
+  const matches = plots.filter((plot) => getPlotMatchKey(plot) === getPlotMatchKey(input));
+  return matches.some((plot) => plot.active) && matches.every((plot) => plot.id !== input.id);
 }

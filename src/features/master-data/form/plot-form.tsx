@@ -6,6 +6,7 @@ import type { Plot } from "@/domain/master-data";
 import { ControlledNumberField, ControlledTextField } from "@/features/forms";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppSelector } from "@/store/hooks";
+import { selectMasterData } from "@/store/master-data/master-data-slice";
 import { selectToday } from "@/store/session-slice";
 import { FieldRow } from "@/ui/field-row";
 
@@ -17,9 +18,10 @@ export function PlotForm({ item, focusedField }: CollectionFormProps<Plot>): Rea
   const localization = useLocalization();
   const { t } = localization;
   const today = useAppSelector(selectToday);
+  const { plots } = useAppSelector(selectMasterData);
   const form = useForm({
     defaultValues: createPlotFormValues(item, localization),
-    resolver: zodResolver(createPlotFormSchema(localization, today)),
+    resolver: zodResolver(createPlotFormSchema(localization, today, plots)),
   });
   const { control } = form;
   const [variety, plantingYear] = useWatch({ control, name: ["variety", "plantingYear"] });

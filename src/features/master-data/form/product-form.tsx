@@ -65,7 +65,7 @@ export function ProductForm({ item, focusedField }: CollectionFormProps<Product>
       <Disclosure
         label={t("common.moreDetails")}
         isInitiallyExpanded={focusedField !== undefined && !mainFieldNames.includes(focusedField)}
-        hasError={Object.keys(errors).some((fieldName) => !mainFieldNames.includes(fieldName))}
+        mustExpand={Object.keys(errors).some((fieldName) => !mainFieldNames.includes(fieldName))}
       >
         {!isPesticide && pesticideFields}
         <ProductDetailFields control={control} focusedField={focusedField} />

@@ -1,7 +1,7 @@
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import type { ReactElement } from "react";
 
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import type { ImportSummary } from "@/domain/master-data-import";
 import { useLocalization } from "@/i18n/use-localization";
 import { Card } from "@/ui/card";

@@ -1,7 +1,7 @@
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import type { ReactElement } from "react";
 
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import type { ImportSummary } from "@/domain/master-data-import";
 import type { SkippedContent } from "@/exchange/master-data-workbook/find-table";
 import { useLocalization } from "@/i18n/use-localization";

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data-changes";
+import { MASTER_DATA_COLLECTIONS } from "@/domain/master-data";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppSelector } from "@/store/hooks";
 import { selectMasterData } from "@/store/master-data/master-data-slice";

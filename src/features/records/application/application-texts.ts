@@ -1,9 +1,11 @@
 import { sumAreaHa } from "@/domain/amounts";
+import { exceedsMaxDose } from "@/domain/label-limits";
 import type { ApplicationRecord, EnteredDose } from "@/domain/record";
 import { resolveLines, resolveOperator } from "@/domain/record-references";
 import { joinDetails, type Localization } from "@/i18n/localization";
 
 import type { PresentationContext, RecordDetail } from "../record-presenter";
+import type { LinePreview } from "./application-preview";
 
 type Named = { readonly name: string };
 
@@ -29,6 +31,16 @@ export function formatEnteredDose(
   return concentrationFactor === undefined
     ? dose
     : `${dose} × ${formatNumber(concentrationFactor)}`;
+}
+
+export function listDoseNotices(
+  { product, dosePerHa = 0 }: Pick<LinePreview, "product" | "dosePerHa">,
+  { t, formatNumber }: Localization,
+): string[] {
+  const maximum = formatNumber(product.maxDosePerHa ?? 0);
+  return exceedsMaxDose(dosePerHa, product)
+    ? [t("spray.maxDoseExceeded", { maximum, unit: product.unit })]
+    : [];
 }
 
 export function listApplicationDetails(

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { EnteredDose } from "@/domain/record";
-import { isEqualContent } from "@/domain/revision";
 import type { DoseSuggestion } from "@/domain/suggestions";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppSelector } from "@/store/hooks";
@@ -53,8 +52,8 @@ export function ProductLineRow({
   const { t, formatAmount, formatShortDate } = localization;
   const today = useAppSelector(selectToday);
   const isNarrow = useIsNarrowLayout();
-  const { values, product, enteredDose, dosePerHa, totalAmount } = line;
-  const lastDoseDate = lastDose && formatShortDate(lastDose.date, today);
+  const { values, product, dosePerHa, totalAmount } = line;
+  const lastDoseDate = lastDose && formatShortDate(lastDose.record.date, today);
 
   const doseInput = (
     <DoseInput
@@ -77,7 +76,7 @@ export function ProductLineRow({
             <Text variant="caption" color="textSecondary">
               {description.caption}
             </Text>
-            {lastDose && isEqualContent(lastDose.dose, enteredDose) && (
+            {lastDose && lastDose.dosePerHa === dosePerHa && (
               <Text variant="caption" color="textSecondary">
                 {t("application.doseAsOn", { date: lastDoseDate })}
               </Text>

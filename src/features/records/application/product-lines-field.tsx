@@ -27,8 +27,8 @@ type ProductLinesFieldProps = {
   readonly preview: ApplicationPreview;
   readonly doseBases: readonly EnteredDose["basis"][];
   readonly describeLine: (line: LinePreview) => LineDescription;
-  /** Called before a dose from an earlier record is filled in. */
-  readonly onDoseSuggested?: (dose: EnteredDose) => void;
+  /** Prepares the form for a dose from an earlier record, and returns the dose to fill in. */
+  readonly adoptSuggestion?: (suggestion: DoseSuggestion) => EnteredDose;
 };
 
 export function ProductLinesField({
@@ -37,7 +37,7 @@ export function ProductLinesField({
   preview,
   doseBases,
   describeLine,
-  onDoseSuggested,
+  adoptSuggestion,
 }: ProductLinesFieldProps): ReactElement {
   const styles = useStyles();
   const { t } = localization;
@@ -54,7 +54,7 @@ export function ProductLinesField({
 
   function findDoseSuggestion(product: ResolvedProduct): DoseSuggestion | undefined {
     const suggestion = findLastDose(book, type, product, preview.plots);
-    return suggestion?.recordId === recordId ? undefined : suggestion;
+    return suggestion?.record.id === recordId ? undefined : suggestion;
   }
 
   function upsertLine(changedLine: LineValues): void {
@@ -68,10 +68,8 @@ export function ProductLinesField({
 
   function upsertLineWithLastDose(productId: string): void {
     const product = book.masterData.products.get(productId);
-    const dose = product && findDoseSuggestion(product)?.dose;
-    if (dose !== undefined) {
-      onDoseSuggested?.(dose);
-    }
+    const suggestion = product && findDoseSuggestion(product);
+    const dose = suggestion && (adoptSuggestion?.(suggestion) ?? suggestion.dose);
     upsertLine(createLineValues(productId, dose, localization));
   }
 

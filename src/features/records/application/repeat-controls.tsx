@@ -11,7 +11,7 @@ import { IconButton } from "@/ui/icon-button";
 import { Notice } from "@/ui/notice";
 
 import { createRepeatHref } from "../record-navigation";
-import { listInactiveItemNames } from "./repetition";
+import { listOmittedItemNames } from "./repetition";
 
 type RepeatProps = { readonly record: ApplicationRecord };
 
@@ -27,9 +27,9 @@ export function RepeatButton({ record }: RepeatProps): ReactElement {
 }
 
 /** Names the items of a repeated record that the new form leaves out. */
-export function InactiveItemsNotice({ record }: RepeatProps): ReactElement | null {
+export function OmittedItemsNotice({ record }: RepeatProps): ReactElement | null {
   const { t } = useLocalization();
-  const names = listInactiveItemNames(record, useAppSelector(selectMasterDataIndex));
+  const names = listOmittedItemNames(record, useAppSelector(selectMasterDataIndex));
   if (names.length === 0) {
     return null;
   }
@@ -37,7 +37,7 @@ export function InactiveItemsNotice({ record }: RepeatProps): ReactElement | nul
     <Notice
       tone="warning"
       icon={Alert02Icon}
-      title={t("application.inactiveItems")}
+      title={t("application.omittedItems")}
       message={names.join(", ")}
     />
   );

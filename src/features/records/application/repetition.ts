@@ -1,6 +1,6 @@
 import { getEnteredDose } from "@/domain/dosing";
-import type { MasterDataIndex } from "@/domain/master-data";
-import type { ApplicationRecord } from "@/domain/record";
+import type { MasterDataIndex, Product } from "@/domain/master-data";
+import { ALLOWED_PRODUCT_KINDS, type ApplicationRecord } from "@/domain/record";
 import { getSnapshotItem } from "@/domain/snapshot";
 
 import type { FormContext } from "../form/record-form-definition";
@@ -19,7 +19,7 @@ export function repeatApplication<Values extends ApplicationValues>(
     plotIds: record.plotIds.filter((id) => plots.get(id)?.active),
     lines: record.lines.flatMap((line) => {
       const product = products.get(line.productId);
-      if (!product?.active) {
+      if (product === undefined || !isUsableProduct(product, record)) {
         return [];
       }
       // A dose in kg does not carry over to a product that is now measured in litres.
@@ -35,13 +35,19 @@ export function repeatApplication<Values extends ApplicationValues>(
   };
 }
 
-export function listInactiveItemNames(
+export function listOmittedItemNames(
   record: ApplicationRecord,
   masterData: MasterDataIndex,
 ): string[] {
-  return (["plots", "products", "operators"] as const).flatMap((collection) =>
-    record.snapshot[collection]
-      .filter(({ id }) => !masterData[collection].get(id)?.active)
-      .map(({ name }) => name),
-  );
+  const { plots, products, operators } = record.snapshot;
+  return [
+    ...plots.filter(({ id }) => !masterData.plots.get(id)?.active),
+    ...products.filter(({ id }) => !isUsableProduct(masterData.products.get(id), record)),
+    ...operators.filter(({ id }) => !masterData.operators.get(id)?.active),
+  ].map(({ name }) => name);
+}
+
+/** A product's kind can be corrected later. As a fertilization, a pesticide would cause no warning. */
+function isUsableProduct(product: Product | undefined, { type }: ApplicationRecord): boolean {
+  return product?.active === true && ALLOWED_PRODUCT_KINDS[type].includes(product.kind);
 }

@@ -8,11 +8,12 @@ import { ChipGroup } from "@/ui/chip-group";
 import { Field } from "@/ui/field";
 
 import { buildApplicationPreview, type LinePreview } from "../application/application-preview";
+import { listDoseNotices } from "../application/application-texts";
 import { OperatorField } from "../application/operator-field";
 import { PlotsField } from "../application/plots-field";
 import type { LineDescription } from "../application/product-line-row";
 import { ProductLinesField } from "../application/product-lines-field";
-import { InactiveItemsNotice, RepeatButton } from "../application/repeat-controls";
+import { OmittedItemsNotice, RepeatButton } from "../application/repeat-controls";
 import { repeatApplication } from "../application/repetition";
 import { DateField } from "../form/date-field";
 import type { FormContext } from "../form/record-form-definition";
@@ -49,7 +50,7 @@ export function FertilizationForm({
       headerAction={editedRecord && <RepeatButton record={editedRecord} />}
       summary={<NitrogenSummary context={recordForm.context} />}
     >
-      {repeatedRecord && <InactiveItemsNotice record={repeatedRecord} />}
+      {repeatedRecord && <OmittedItemsNotice record={repeatedRecord} />}
       <FertilizationFields context={recordForm.context} />
     </RecordFormScreen>
   );
@@ -64,7 +65,11 @@ function FertilizationFields({ context }: ContextProps): ReactElement {
   function describeLine(line: LinePreview): LineDescription {
     const { kind, nPercent } = line.product;
     const content = formatQuantity(nPercent, "% N", localization) || t(`terms.productKind.${kind}`);
-    return { caption: joinDetails(content, formatNitrogen([line], localization)) };
+    const notices = listDoseNotices(line, localization);
+    if (book.masterData.products.get(line.product.id)?.waitingDays) {
+      notices.push(t("fertilization.waitingDaysIgnored"));
+    }
+    return { caption: joinDetails(content, formatNitrogen([line], localization)), notices };
   }
 
   return (

@@ -10,7 +10,7 @@ type SuggestedTextFieldProps = {
   readonly name: "target" | "receiver" | "supplier";
   readonly label: string;
   readonly suggestions: readonly string[];
-  readonly onSuggestionApplied?: (text: string, previousText: string) => void;
+  readonly onTextChanged?: (text: string, previousText: string) => void;
 };
 
 /** A text field with the farm's recent entries as chips below it. */
@@ -18,31 +18,30 @@ export function SuggestedTextField({
   name,
   label,
   suggestions,
-  onSuggestionApplied,
+  onTextChanged,
 }: SuggestedTextFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<typeof name, string>>({ name });
   const otherSuggestions = suggestions.filter(
     (text) => normalizeText(text) !== normalizeText(field.value),
   );
+
+  function changeText(text: string): void {
+    field.onChange(text);
+    onTextChanged?.(text, field.value);
+  }
+
   return (
     <View>
       <TextField
         label={label}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={changeText}
         errorMessage={fieldState.error?.message}
       />
       {otherSuggestions.length > 0 && (
         <ChipRow>
           {otherSuggestions.map((text) => (
-            <Chip
-              key={text}
-              label={text}
-              onPress={() => {
-                field.onChange(text);
-                onSuggestionApplied?.(text, field.value);
-              }}
-            />
+            <Chip key={text} label={text} onPress={() => changeText(text)} />
           ))}
         </ChipRow>
       )}

@@ -56,7 +56,7 @@ export function DeliveryForm({
         name="receiver"
         label={t("harvestDelivery.receiver")}
         suggestions={listRecentTexts(book, "harvestDelivery", (delivery) => delivery.receiver)}
-        onSuggestionApplied={updateSuggestedNoteNo}
+        onTextChanged={updateSuggestedNoteNo}
       />
       <ControlledTextField
         control={control}

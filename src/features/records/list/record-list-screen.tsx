@@ -52,10 +52,11 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
   const [query, setQuery] = useState("");
   const [recordIdToDelete, setRecordIdToDelete] = useState<string>();
 
-  function addRecord(): void {
-    // A search that is still active could hide the new record.
-    setQuery("");
-    openNewRecord(type);
+  // An active search could hide a record that was just saved, which invites a second entry.
+  const [previousCount, setPreviousCount] = useState(records.length);
+  if (records.length !== previousCount) {
+    setPreviousCount(records.length);
+    setQuery(records.length > previousCount ? "" : query);
   }
 
   return (
@@ -110,7 +111,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
                 variant="secondary"
                 icon={Add01Icon}
                 label={t(`recordList.add.${type}`)}
-                onPress={addRecord}
+                onPress={() => openNewRecord(type)}
               />
             </EmptyState>
           )
@@ -119,7 +120,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
       <FloatingActionButton
         label={t(`terms.recordType.${type}`)}
         accessibilityLabel={t(`recordForm.newTitle.${type}`)}
-        onPress={addRecord}
+        onPress={() => openNewRecord(type)}
       />
       {recordIdToDelete !== undefined && (
         <DeleteRecordSheet

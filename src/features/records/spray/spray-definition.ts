@@ -20,6 +20,8 @@ const MAX_CONCENTRATION_FACTOR = 50;
 
 type MixValues = {
   waterLPerHa: string;
+  /** While `waterLPerHa` equals this, a later suggestion may replace it. */
+  suggestedWaterLPerHa: string;
   concentrationFactor: string;
   treatedAreaPercent: string;
   target: string;
@@ -31,18 +33,21 @@ export type SprayValues = ApplicationValues &
 export const sprayDefinition: RecordFormDefinition<SprayValues, SprayRecord> = {
   type: "spray",
 
-  createNewValues: (context, now) => ({
-    ...createNewApplicationValues("spray", context, now),
-    time: toLocalTime(now),
-    waterLPerHa: context.localization.formatNumberInput(
-      findLastValue(context.book, "spray", (spray) => spray.waterLPerHa),
-    ),
-    concentrationFactor: "",
-    treatedAreaPercent: "",
-    target: "",
-    weather: "",
-    bbchStage: "",
-  }),
+  createNewValues: (context, now) => {
+    const lastVolume = findLastValue(context.book, "spray", (spray) => spray.waterLPerHa);
+    const waterLPerHa = context.localization.formatNumberInput(lastVolume);
+    return {
+      ...createNewApplicationValues("spray", context, now),
+      time: toLocalTime(now),
+      waterLPerHa,
+      suggestedWaterLPerHa: waterLPerHa,
+      concentrationFactor: "",
+      treatedAreaPercent: "",
+      target: "",
+      weather: "",
+      bbchStage: "",
+    };
+  },
 
   createEditValues: (record, context) => ({
     ...createEditApplicationValues(record, context),
@@ -58,6 +63,7 @@ export const sprayDefinition: RecordFormDefinition<SprayValues, SprayRecord> = {
       .object({
         ...createApplicationShape(context),
         time: z.string(),
+        suggestedWaterLPerHa: z.string(),
         waterLPerHa: createOptionalNumber({ maximum: MAX_WATER_L_PER_HA }),
         concentrationFactor: createOptionalNumber({ maximum: MAX_CONCENTRATION_FACTOR }),
         treatedAreaPercent: createOptionalNumber({ maximum: 100 }),
@@ -98,6 +104,7 @@ function createMixValues(record: SprayRecord, { localization }: FormContext): Mi
   const hectolitreLine = record.lines.find((line) => line.enteredDose?.basis === "hl");
   return {
     waterLPerHa: formatNumberInput(record.waterLPerHa),
+    suggestedWaterLPerHa: "",
     concentrationFactor: formatNumberInput(hectolitreLine?.enteredDose?.concentrationFactor),
     treatedAreaPercent: formatNumberInput(record.treatedAreaPercent),
     target: record.target,

@@ -3,7 +3,7 @@ import { useFormContext, useFormState } from "react-hook-form";
 
 import { DOSE_BASES, type EnteredDose } from "@/domain/record";
 import type { PlotSnapshot } from "@/domain/snapshot";
-import { findLastWaterVolume, listRecentTexts } from "@/domain/suggestions";
+import { findLastWaterVolume, listRecentTexts, type DoseSuggestion } from "@/domain/suggestions";
 import { ControlledNumberField, ControlledTextField } from "@/features/forms";
 import { Disclosure } from "@/ui/disclosure";
 import { FieldRow } from "@/ui/field-row";
@@ -17,30 +17,28 @@ import { SuggestedTextField } from "../form/suggested-text-field";
 import { GrowthStageField } from "./growth-stage-field";
 import type { SprayValues } from "./spray-definition";
 import { describeSprayLine } from "./spray-line-view";
+import { adaptDoseSuggestion, suggestWater } from "./suggested-conditions";
 import { TankFillsCard } from "./tank-fills-card";
 import { TimeField } from "./time-field";
 import { useSprayPreview } from "./use-spray-preview";
 
 export function SprayFields({ context }: { readonly context: FormContext }): ReactElement {
-  const { book, settings, today } = context;
-  const { t, formatArea, formatNumberInput } = context.localization;
-  const { control, getValues, setValue } = useFormContext<SprayValues>();
-  const { errors, dirtyFields } = useFormState({ control });
+  const { book, settings, today, localization } = context;
+  const { t, formatArea } = localization;
+  const { control, getValues, setValues } = useFormContext<SprayValues>();
+  const { errors } = useFormState({ control });
   const preview = useSprayPreview(context);
   const hasDosePerHl = preview.lines.some((line) => line.values.basis === "hl");
 
-  /** Vines and fruit trees take different volumes. A volume that the grower typed is kept. */
+  /** Vines and fruit trees take different volumes. */
   function suggestWaterVolume(plots: readonly PlotSnapshot[]): void {
-    if (!dirtyFields.waterLPerHa) {
-      setValue("waterLPerHa", formatNumberInput(findLastWaterVolume(book, plots)));
-    }
+    setValues(suggestWater(getValues(), findLastWaterVolume(book, plots), localization));
   }
 
-  /** The first dose per hl sets the tank's concentration. Later ones must not change it. */
-  function adoptConcentration(dose: EnteredDose): void {
-    if (dose.basis === "hl" && !hasDosePerHl) {
-      setValue("concentrationFactor", formatNumberInput(dose.concentrationFactor));
-    }
+  function adoptSuggestion(suggestion: DoseSuggestion): EnteredDose {
+    const { dose, changes } = adaptDoseSuggestion(getValues(), suggestion, localization);
+    setValues(changes);
+    return dose;
   }
 
   return (
@@ -56,7 +54,7 @@ export function SprayFields({ context }: { readonly context: FormContext }): Rea
         preview={preview}
         doseBases={DOSE_BASES}
         describeLine={(line) => describeSprayLine(line, preview, context)}
-        onDoseSuggested={adoptConcentration}
+        adoptSuggestion={adoptSuggestion}
       />
       {(hasDosePerHl || errors.concentrationFactor) && (
         <ControlledNumberField
@@ -95,7 +93,9 @@ export function SprayFields({ context }: { readonly context: FormContext }): Rea
       <Disclosure
         label={t("common.moreDetails")}
         isInitiallyExpanded={getValues(["bbchStage", "treatedAreaPercent"]).some(Boolean)}
-        hasError={errors.bbchStage !== undefined || errors.treatedAreaPercent !== undefined}
+        mustExpand={Boolean(
+          errors.bbchStage ?? errors.treatedAreaPercent ?? preview.conditions.treatedAreaPercent,
+        )}
       >
         <GrowthStageField plots={preview.plots} />
         <ControlledNumberField

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import type { SprayRecord } from "@/domain/record";
 
-import { InactiveItemsNotice, RepeatButton } from "../application/repeat-controls";
+import { OmittedItemsNotice, RepeatButton } from "../application/repeat-controls";
 import type { FormContext } from "../form/record-form-definition";
 import { RecordFormScreen } from "../form/record-form-screen";
 import { SummaryRow } from "../form/summary-row";
@@ -30,7 +30,7 @@ export function SprayForm({ editedRecord, repeatedRecord }: SprayFormProps): Rea
       headerAction={editedRecord && <RepeatButton record={editedRecord} />}
       summary={<EarliestHarvestSummary context={recordForm.context} />}
     >
-      {repeatedRecord && <InactiveItemsNotice record={repeatedRecord} />}
+      {repeatedRecord && <OmittedItemsNotice record={repeatedRecord} />}
       <SprayFields context={recordForm.context} />
     </RecordFormScreen>
   );

@@ -1,8 +1,8 @@
-import { exceedsMaxDose, findExcessApplications } from "@/domain/label-limits";
+import { findExcessApplications } from "@/domain/label-limits";
 import { listWaitingPeriods } from "@/domain/waiting-period";
 
 import type { ApplicationPreview, LinePreview } from "../application/application-preview";
-import { formatNames } from "../application/application-texts";
+import { formatNames, listDoseNotices } from "../application/application-texts";
 import type { LineDescription } from "../application/product-line-row";
 import type { FormContext } from "../form/record-form-definition";
 
@@ -54,18 +54,10 @@ function listNotices(
   preview: ApplicationPreview,
   { recordId, book, localization }: FormContext,
 ): string[] {
-  const { t, formatNumber } = localization;
-  const notices: string[] = [];
+  const { t } = localization;
+  const notices = listDoseNotices({ product, dosePerHa }, localization);
   if (enteredDose !== undefined && dosePerHa === undefined) {
     notices.push(t("application.errors.waterRequired"));
-  }
-  if (dosePerHa !== undefined && exceedsMaxDose(dosePerHa, product)) {
-    notices.push(
-      t("spray.maxDoseExceeded", {
-        maximum: formatNumber(product.maxDosePerHa ?? 0),
-        unit: product.unit,
-      }),
-    );
   }
   const excessPlots = findExcessApplications(book, { ...preview, id: recordId }, product).map(
     ({ plot }) => plot,

@@ -77,6 +77,12 @@ export function createFindingView(
         href: createRecordHref(finding.spray.id),
       };
     }
+    case "missingTarget":
+      return {
+        subject: finding.product.name,
+        details: formatShortDate(finding.spray.date, today),
+        href: createRecordHref(finding.spray.id),
+      };
     case "excessApplications":
       return {
         subject: joinDetails(finding.product.name, finding.plot.name),

@@ -2,7 +2,7 @@ import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { getPrimaryPlotId } from "@/domain/season-report/primary-plot";
+import { getPrimaryPlotId } from "@/domain/primary-plot";
 import { RecordRow } from "@/features/records";
 import { NotFoundScreen, SeasonSelector } from "@/features/shell";
 import { useLocalization } from "@/i18n/use-localization";

@@ -17,7 +17,7 @@ export const application: typeof english = {
   useLastDose: "{{dose}} wie am {{date}}",
   total: "Gesamt {{amount}} {{unit}}",
   repeat: "Wiederholen",
-  inactiveItems: "Weggelassen, weil nicht mehr aktiv",
+  omittedItems: "Weggelassen, weil inaktiv oder hier nicht mehr zulässig",
   errors: {
     noPlots: "Wählen Sie mindestens eine Anlage",
     noProducts: "Fügen Sie mindestens ein Mittel hinzu",

@@ -113,6 +113,7 @@ export const masterData: typeof english = {
   perSeasonSuffix: "pro Jahr",
   cropPlaceholder: "Apfel, Weinrebe, Birne…",
   cropRequired: "Wählen Sie eine Kultur",
+  plotNameTaken: "Eine andere Anlage hat schon diesen Namen und diese Sorte",
   plotNameRequired: "Geben Sie einen Namen oder eine Sorte ein",
   inactiveMessage: "In neuen Einträgen nicht wählbar. Frühere Einträge bleiben unverändert.",
   importedNotice: {

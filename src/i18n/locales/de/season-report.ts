@@ -48,6 +48,10 @@ export const seasonReport: typeof english = {
       details: "{{date}} · {{dose, number}} {{unit}}/ha, erlaubt {{limit, number}}",
       advice: "Prüfen Sie Dosis und Einheit und vergleichen Sie die Höchstdosis mit dem Etikett.",
     },
+    missingTarget: {
+      title: "Schaderreger fehlt",
+      advice: "Öffnen Sie die Spritzung und tragen Sie den Grund ein.",
+    },
     excessApplications: {
       title: "Zu viele Anwendungen",
       details: "{{applicationCount}}-mal, erlaubt {{limit}}",

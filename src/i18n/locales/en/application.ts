@@ -15,7 +15,7 @@ export const application = {
   useLastDose: "Use {{dose}}, as on {{date}}",
   total: "Total {{amount}} {{unit}}",
   repeat: "Repeat",
-  inactiveItems: "Left out, because no longer active",
+  omittedItems: "Left out, because inactive or no longer allowed here",
   errors: {
     noPlots: "Choose at least one plot",
     noProducts: "Add at least one product",

@@ -106,6 +106,7 @@ export const masterData = {
   perSeasonSuffix: "a year",
   cropPlaceholder: "Apple, grapevine, pear…",
   cropRequired: "Choose a crop",
+  plotNameTaken: "Another plot already has this name and variety",
   plotNameRequired: "Enter a name or a variety",
   inactiveMessage: "New entries do not offer it. Earlier entries keep it.",
   importedNotice: {

@@ -46,6 +46,10 @@ export const seasonReport = {
       details: "{{date}} · {{dose, number}} {{unit}}/ha, limit {{limit, number}}",
       advice: "Check the dose and its unit, and compare the product’s limit with its label.",
     },
+    missingTarget: {
+      title: "Pest or disease missing",
+      advice: "Open the spray and enter what it was against.",
+    },
     excessApplications: {
       title: "Too many applications",
       details: "{{applicationCount}} times, limit {{limit}}",

@@ -17,7 +17,7 @@ export const application: typeof english = {
   useLastDose: "Usa {{dose}}, come il {{date}}",
   total: "Totale {{amount}} {{unit}}",
   repeat: "Ripeti",
-  inactiveItems: "Esclusi perché non più attivi",
+  omittedItems: "Esclusi perché non attivi o non più ammessi qui",
   errors: {
     noPlots: "Scegli almeno un appezzamento",
     noProducts: "Aggiungi almeno un prodotto",

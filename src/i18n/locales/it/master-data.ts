@@ -113,6 +113,7 @@ export const masterData: typeof english = {
   perSeasonSuffix: "all’anno",
   cropPlaceholder: "Melo, vite, pero…",
   cropRequired: "Scegli una coltura",
+  plotNameTaken: "Un altro appezzamento ha già questo nome e questa varietà",
   plotNameRequired: "Inserisci un nome o una varietà",
   inactiveMessage: "Non compare nelle nuove registrazioni. Quelle precedenti restano invariate.",
   importedNotice: {

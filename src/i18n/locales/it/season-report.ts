@@ -49,6 +49,10 @@ export const seasonReport: typeof english = {
       details: "{{date}} · {{dose, number}} {{unit}}/ha, limite {{limit, number}}",
       advice: "Controlla dose e unità e confronta il limite del prodotto con l’etichetta.",
     },
+    missingTarget: {
+      title: "Avversità mancante",
+      advice: "Apri il trattamento e indica contro che cosa è stato fatto.",
+    },
     excessApplications: {
       title: "Troppe applicazioni",
       details: "{{applicationCount}} volte, limite {{limit}}",

@@ -1,5 +1,5 @@
-import type { MasterDataIndex, Plot } from "../master-data";
-import { findMatchingPlotIds } from "../plot-matching";
+import type { MasterDataIndex, Plot } from "./master-data";
+import { findMatchingPlotIds } from "./plot-matching";
 
 const primaryIdCache = new WeakMap<MasterDataIndex, ReadonlyMap<string, string>>();
 
