@@ -17,3 +17,10 @@ export type ExchangeFile = {
 };
 
 export const MASTER_DATA_FILE_NAME = "masterdata.xlsx";
+
+/** A file whose content is determined. Comparing it can be much faster than building it. */
+export type PreparedFile = {
+  readonly fileName: string;
+  readonly hasEqualContent: (bytes: Uint8Array) => boolean;
+  readonly buildFile: () => Promise<ExchangeFile>;
+};

@@ -1,4 +1,4 @@
-import { printedPageHeaderFooter } from "write-excel-file/features";
+import { meta, printedPageHeaderFooter } from "write-excel-file/features";
 // The other entry points need Worker or Node's streams, which Hermes lacks.
 import writeXlsxFile from "write-excel-file/universal-single-thread";
 
@@ -24,10 +24,18 @@ export type Workbook = {
   /** In points. The font is Arial. */
   readonly fontSize: number;
   readonly footer?: PageFooter;
+  /** A document property, which `hasWorkbookIdentifier` finds. */
+  readonly identifier?: string;
 };
 
 /** Returns an xlsx file whose sheets print on A4 landscape, one page wide. */
-export async function writeWorkbook({ sheets, fontSize, footer }: Workbook): Promise<Uint8Array> {
+export async function writeWorkbook({
+  sheets,
+  fontSize,
+  footer,
+  identifier,
+}: Workbook): Promise<Uint8Array> {
+  const metaFeatures = identifier === undefined ? [] : [meta({ identifier })];
   const buffer = await writeXlsxFile(
     sheets.map((sheet) => ({
       sheet: sheet.name,
@@ -38,7 +46,11 @@ export async function writeWorkbook({ sheets, fontSize, footer }: Workbook): Pro
       orientation: "landscape" as const,
       printedPageFooter: footer && createFooterSections(footer),
     })),
-    { fontFamily: "Arial", fontSize, features: [printedPageHeaderFooter, printSetupFeature] },
+    {
+      fontFamily: "Arial",
+      fontSize,
+      features: [printedPageHeaderFooter, printSetupFeature, ...metaFeatures],
+    },
   ).toArrayBuffer();
   return new Uint8Array(buffer);
 }

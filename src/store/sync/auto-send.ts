@@ -1,7 +1,8 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { sumBy } from "@/domain/collections";
-import type { AppServices } from "@/services/app-services";
+import { hashText } from "@/domain/text-hash";
+import type { AppServices, AppStateMonitor } from "@/services/app-services";
 
 import { selectMasterData } from "../master-data/master-data-slice";
 import { selectUnsentCount } from "../records/queue-selectors";
@@ -13,12 +14,13 @@ import { selectProfile } from "../settings/profile-slice";
 import { selectSettings } from "../settings/settings-slice";
 import type { AppStore } from "../types";
 import { finishDeferredSend, syncAutomatically } from "./background-thunks";
-import { hashSharedData, hashText, hashVersion } from "./content-hash";
-import { selectDeferredShards } from "./send-status-slice";
-import { selectFailedRun } from "./sync-selectors";
+import { hashSharedData, hashVersion } from "./content-hash";
+import { buildPaused, buildResumed, selectDeferredShards } from "./send-status-slice";
+import { selectFailedRun, selectIsBuildAllowed } from "./sync-selectors";
 import { selectSyncLink } from "./sync-slice";
 
 export const AUTO_SEND_DELAY_MS = 60_000;
+export const BUILD_PAUSE_MS = 15_000;
 const MAX_ACTIVE_SYNC_COUNT = 2;
 
 const hashShard = weakMapMemoize((shard: RecordShard): number =>
@@ -86,6 +88,9 @@ export function startAutoSend(
       }
     }),
     subscribeToValue(store, selectSendInputHash, scheduleSend),
+    // The order matters: in the background, new records are sent before a deferred build resumes,
+    // and a closed form starts its pause before the next listener could finish that build.
+    startBuildPauses(store, appStateMonitor),
     subscribeToValue(store, selectCanFinishSend, (canFinishSend) => {
       if (canFinishSend) {
         void store.dispatch(finishDeferredSend());
@@ -100,8 +105,39 @@ export function startAutoSend(
   };
 }
 
+/**
+ * Keeps season files from being built for `BUILD_PAUSE_MS` from now, after the app enters the
+ * foreground, and after a form closes. Returns the function that stops it.
+ */
+function startBuildPauses(store: AppStore, appStateMonitor: AppStateMonitor): () => void {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function resumeBuild(): void {
+    store.dispatch(buildResumed());
+  }
+
+  function pauseBuild(): void {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(resumeBuild, BUILD_PAUSE_MS);
+    store.dispatch(buildPaused());
+  }
+
+  const subscriptions = [
+    appStateMonitor.subscribe((appState) =>
+      appState === "foreground" ? pauseBuild() : resumeBuild(),
+    ),
+    subscribeToValue(store, selectIsFormOpen, pauseBuild),
+  ];
+  pauseBuild();
+
+  return () => {
+    clearTimeout(timeoutId);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
 function selectCanFinishSend(state: RootState): boolean {
-  return selectDeferredShards(state) !== undefined && !selectIsFormOpen(state);
+  return selectDeferredShards(state) !== undefined && selectIsBuildAllowed(state);
 }
 
 function subscribeToValue<Value>(

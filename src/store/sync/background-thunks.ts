@@ -46,7 +46,7 @@ export function refreshOtherDevices(): AppThunk<Promise<void>> {
     });
 }
 
-/** Writes the season files that a send postponed because a form was open. It never rejects. */
+/** Writes the season files that a send deferred. It never rejects. */
 export function finishDeferredSend(): AppThunk<Promise<void>> {
   return (dispatch, getState, { syncMutex, logger, getCurrentTime }) =>
     syncMutex.runExclusive(async () => {

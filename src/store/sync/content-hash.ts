@@ -5,22 +5,11 @@ import { sumBy } from "@/domain/collections";
 import type { FarmProfile } from "@/domain/farm-profile";
 import type { MasterData } from "@/domain/master-data";
 import { isFarmRecord, type RecordVersion } from "@/domain/record";
+import { hashText } from "@/domain/text-hash";
 import { listRecordVersions, type DeviceFile } from "@/exchange/device-file/device-file";
 
 // These hashes detect changes. A collection's hash is the sum of its items' hashes, so it does not
 // depend on their order, which differs between devices.
-
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-
-/** 32-bit FNV-1a over UTF-16 code units. */
-export function hashText(text: string): number {
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < text.length; index += 1) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
-  }
-  return hash >>> 0;
-}
 
 /** The time distinguishes two devices' changes that received the same revision. */
 export const hashVersion = weakMapMemoize((version: RecordVersion): number => {
@@ -28,7 +17,9 @@ export const hashVersion = weakMapMemoize((version: RecordVersion): number => {
   return hashText(`${version.revision} ${changedAt} ${version.id}`);
 });
 
-const hashObject = weakMapMemoize((value: object): number => hashText(toCanonicalJson(value)));
+export const hashObject = weakMapMemoize((value: object): number =>
+  hashText(toCanonicalJson(value)),
+);
 
 export function hashSharedData(
   profile: FarmProfile,

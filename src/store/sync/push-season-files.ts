@@ -1,22 +1,19 @@
-import { buildSeasonFiles } from "@/exchange/season-files";
-import { joinPath } from "@/services/remote-path";
-
 import type { RecordShard } from "../records/record-shards";
-import { selectIsFormOpen } from "../session-slice";
-import { createSeasonExport } from "./create-season-export";
 import { listOutdatedSeasons } from "./outdated-seasons";
 import { pullChanges, type PullResult } from "./pull-changes";
 import { sendStatusChanged } from "./send-status-slice";
 import type { SyncContext } from "./sync-context";
 import { SendError } from "./sync-run";
-import { seasonHashStored, selectFileProblems } from "./sync-slice";
+import { selectIsBuildAllowed } from "./sync-selectors";
+import { selectFileProblems } from "./sync-slice";
+import { updateSeason } from "./update-season";
 
-/** Rebuilds the record books or CSV files of the seasons whose inputs changed. */
+/** Updates the record books or CSV files of the seasons whose inputs changed. */
 export async function pushSeasonFiles(context: SyncContext, pull: PullResult): Promise<void> {
-  const writtenSeasonCount = await writeOutdatedSeasons(context, pull);
+  const writtenFileCount = await updateOutdatedSeasons(context, pull);
   // If another device sent in the meantime, these files may have replaced its more complete ones.
-  if (writtenSeasonCount > 0 && !context.hasStorageFailed()) {
-    await writeOutdatedSeasons(context, await pullWithSentRecords(context, pull.state.records));
+  if (writtenFileCount > 0 && !context.hasStorageFailed()) {
+    await updateOutdatedSeasons(context, await pullWithSentRecords(context, pull.state.records));
   }
 }
 
@@ -29,26 +26,19 @@ export async function pullWithSentRecords(
   return { scan, state: { ...state, records: sentShards } };
 }
 
-async function writeOutdatedSeasons(context: SyncContext, pull: PullResult): Promise<number> {
-  const { syncFolder, directoryPath, services, tryCommit } = context;
+/** Each season awaits the network and storage, so the app handles input between two seasons. */
+async function updateOutdatedSeasons(context: SyncContext, pull: PullResult): Promise<number> {
   const { scan, state } = pull;
   assertCompletePull(pull);
-  let writtenSeasonCount = 0;
-  for (const { season, hash } of listOutdatedSeasons(state, scan.entries)) {
-    // Building blocks the JavaScript thread, which would freeze typing.
-    if (selectIsFormOpen(context.getState())) {
+  let writtenFileCount = 0;
+  for (const outdatedSeason of listOutdatedSeasons(state, scan.entries)) {
+    if (!selectIsBuildAllowed(context.getState())) {
       context.dispatch(sendStatusChanged({ deferredShards: state.records }));
       break;
     }
-    await tryCommit((dispatch) => dispatch(seasonHashStored({ season, hash: null })));
-    const seasonExport = createSeasonExport(state, services, season);
-    for (const { fileName, bytes } of await buildSeasonFiles(state.settings.format, seasonExport)) {
-      await syncFolder.write(joinPath(directoryPath, fileName), bytes);
-    }
-    await tryCommit((dispatch) => dispatch(seasonHashStored({ season, hash })));
-    writtenSeasonCount += 1;
+    writtenFileCount += await updateSeason(context, pull, outdatedSeason);
   }
-  return writtenSeasonCount;
+  return writtenFileCount;
 }
 
 /** An intact file that this device could not read has records that the current book may contain. */

@@ -9,7 +9,7 @@ import { pullChanges } from "./pull-changes";
 import { markRenamedFiles, pushDeviceFile } from "./push-device-file";
 import { pushSeasonFiles } from "./push-season-files";
 import { recordRun, type RunOutcome } from "./record-run";
-import { sendStatusChanged } from "./send-status-slice";
+import { buildResumed, sendStatusChanged } from "./send-status-slice";
 import { createSyncContext, type SyncContext } from "./sync-context";
 import { getSyncErrorCode, type SyncRun } from "./sync-run";
 import { deviceFileSent, selectSyncLink, type SyncLink } from "./sync-slice";
@@ -24,6 +24,9 @@ export function sendRecords({ isAutomatic = false } = {}): AppThunk<Promise<Sync
       }
       const startTime = getCurrentTime();
       dispatch(sendStatusChanged({ step: "reading", deferredShards: undefined }));
+      if (!isAutomatic) {
+        dispatch(buildResumed());
+      }
       const outcome = await dispatch(runSendSteps(link));
       // Losing the connection is normal in the field, and its return starts the next send.
       const isInterrupted = isAutomatic && outcome.result === "error" && !networkMonitor.isOnline();

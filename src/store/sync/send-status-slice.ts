@@ -14,7 +14,9 @@ type SendStatus = {
   readonly step?: SendStep;
   /** The latest run, if storage was too full to add it to the history. */
   readonly unstoredRun?: SyncRun;
-  /** The records of a send whose season files wait until no form is open. */
+  /** True shortly after the app entered the foreground or a form closed. */
+  readonly isBuildPaused?: boolean;
+  /** The records of a send whose season files wait for `selectIsBuildAllowed`. */
   readonly deferredShards?: RecordShard[];
 };
 
@@ -28,6 +30,12 @@ export const sendStatusSlice = createSlice({
       ...state,
       ...action.payload,
     }),
+    buildPaused(state) {
+      state.isBuildPaused = true;
+    },
+    buildResumed(state) {
+      delete state.isBuildPaused;
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -39,9 +47,11 @@ export const sendStatusSlice = createSlice({
       }),
   selectors: {
     selectSendStep: (state): SendStep | undefined => state.step,
+    selectIsBuildPaused: (state): boolean => state.isBuildPaused ?? false,
     selectDeferredShards: (state): RecordShard[] | undefined => state.deferredShards,
   },
 });
 
-export const { sendStatusChanged } = sendStatusSlice.actions;
-export const { selectSendStep, selectDeferredShards } = sendStatusSlice.selectors;
+export const { sendStatusChanged, buildPaused, buildResumed } = sendStatusSlice.actions;
+export const { selectSendStep, selectIsBuildPaused, selectDeferredShards } =
+  sendStatusSlice.selectors;

@@ -4,11 +4,18 @@ import { matchesDeviceLabel } from "@/exchange/device-file/device-label";
 
 import { selectLastImport } from "../master-data/master-data-slice";
 import type { RootState } from "../root-reducer";
+import { selectIsFormOpen } from "../session-slice";
 import { selectOtherDevices, type OtherDevice } from "./other-devices-slice";
+import { selectIsBuildPaused } from "./send-status-slice";
 import type { SyncRun } from "./sync-run";
 
 export function selectFailedRun(state: RootState): SyncRun | undefined {
   return state.sendStatus.unstoredRun ?? state.sync.failedRun;
+}
+
+/** Building season files blocks the JavaScript thread, so it waits while input is likely. */
+export function selectIsBuildAllowed(state: RootState): boolean {
+  return !selectIsFormOpen(state) && !selectIsBuildPaused(state);
 }
 
 /** Returns the other device whose file has this device's label. */

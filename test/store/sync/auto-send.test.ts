@@ -1,6 +1,6 @@
 import { formClosed, formOpened } from "@/store/session-slice";
 import { updateProfile } from "@/store/settings/settings-thunks";
-import { AUTO_SEND_DELAY_MS, startAutoSend } from "@/store/sync/auto-send";
+import { AUTO_SEND_DELAY_MS, BUILD_PAUSE_MS, startAutoSend } from "@/store/sync/auto-send";
 import { createOtherDeviceFile, createSpray } from "@test/support/fixtures";
 import { createSyncFarm, runDuringNextWrite } from "@test/support/sync-farm";
 
@@ -160,7 +160,57 @@ test("closing the form writes the season files with the records that were sent",
   await orchard.saveRecord(createSpray());
 
   orchard.dispatch(formClosed());
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(BUILD_PAUSE_MS);
 
   expect(directory.readExportedSprayIds()).toEqual([sentSpray.id]);
+});
+
+test("after the start, the season files wait for BUILD_PAUSE_MS", async () => {
+  const spray = createSpray();
+  const { directory } = await startDevice({ pendingRecords: [spray] });
+
+  await jest.advanceTimersByTimeAsync(BUILD_PAUSE_MS - 1);
+  expect(directory.listFileNames()).toEqual(["records-Orchard.json"]);
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(directory.readExportedSprayIds()).toEqual([spray.id]);
+});
+
+test("closing a form starts a new pause before the season files", async () => {
+  const { directory, orchard } = await startDevice({ pendingRecords: [createSpray()] });
+  orchard.dispatch(formOpened());
+  await jest.advanceTimersByTimeAsync(BUILD_PAUSE_MS);
+
+  orchard.dispatch(formClosed());
+  await jest.advanceTimersByTimeAsync(BUILD_PAUSE_MS - 1);
+
+  expect(directory.listFileNames()).toEqual(["records-Orchard.json"]);
+});
+
+test("entering the background writes paused season files at once", async () => {
+  const spray = createSpray();
+  const { directory, orchard } = await startDevice({ pendingRecords: [spray] });
+
+  await emitAppState(orchard, "background");
+
+  expect(directory.readExportedSprayIds()).toEqual([spray.id]);
+});
+
+test("entering the background uploads a new record before paused season files", async () => {
+  const { orchard } = await startDevice({ pendingRecords: [createSpray()] });
+  await orchard.saveRecord(createSpray());
+  const writeSpy = jest.spyOn(orchard.services.syncFolder, "write");
+
+  await emitAppState(orchard, "background");
+
+  expect(writeSpy.mock.calls[0][0]).toMatch(/records-Orchard\.json$/);
+});
+
+test("a send that the grower requests ignores the pause", async () => {
+  const spray = createSpray();
+  const { directory, orchard } = await startDevice({ pendingRecords: [spray] });
+
+  await orchard.sendRecords();
+
+  expect(directory.readExportedSprayIds()).toEqual([spray.id]);
 });

@@ -1,9 +1,12 @@
 import { masterDataMerged } from "@/store/master-data/master-data-slice";
 import { commitAction } from "@/store/persistence/transaction";
+import { formOpened } from "@/store/session-slice";
 import { updateProfile, updateSettings } from "@/store/settings/settings-thunks";
 import { refreshOtherDevices } from "@/store/sync/background-thunks";
 import { restoreDevice } from "@/store/sync/device-thunks";
-import { CAPTAN, createSpray } from "@test/support/fixtures";
+import { SEED_DIRECTORY_PATH } from "@dev/seed-device";
+import { CAPTAN, createSpray, MASTER_DATA, SULPHUR } from "@test/support/fixtures";
+import { openWorkbook } from "@test/support/season-output";
 import {
   createFarmWithSentSpray,
   createSyncFarm,
@@ -12,9 +15,15 @@ import {
   runDuringNextWrite,
 } from "@test/support/sync-farm";
 
+const SPREADSHEET = { format: "spreadsheet" } as const;
+
+function storeProduct(device, product) {
+  return device.dispatch(commitAction(masterDataMerged({ products: [product] })));
+}
+
 function createFarmWithThreeBooks() {
   return createFarmWithSentSpray({
-    settings: { format: "spreadsheet" },
+    settings: SPREADSHEET,
     pendingRecords: [2024, 2025, 2026].map((season) => createSpray({ date: `${season}-06-01` })),
   });
 }
@@ -50,6 +59,76 @@ test.each([
   await orchard.dispatch(thunk);
 
   expect(await sendAndListRebuiltSeasons(orchard)).toEqual([2026, 2025, 2024]);
+});
+
+test("a registration number that is added later reaches the season that used the product", async () => {
+  const product = { ...SULPHUR, registrationNo: undefined };
+  const { orchard, fileSystem } = await createFarmWithSentSpray({
+    settings: SPREADSHEET,
+    masterData: { ...MASTER_DATA, products: [CAPTAN, product] },
+    pendingRecords: [
+      createSpray({ date: "2024-06-01", lines: [{ product, dosePerHa: 3 }] }),
+      createSpray(),
+    ],
+  });
+  await storeProduct(orchard, { ...product, registrationNo: "12345", revision: 2 });
+
+  expect(await sendAndListRebuiltSeasons(orchard)).toEqual([2024]);
+  const { bytes } = fileSystem.files.get(`${SEED_DIRECTORY_PATH}/record-book-2024.xlsx`);
+  expect(openWorkbook(bytes).readRows("Sprays").flat()).toContain("12345");
+});
+
+test("a new product causes no download or upload of a record book", async () => {
+  const { orchard } = await createFarmWithThreeBooks();
+  await storeProduct(orchard, { ...CAPTAN, id: "199", name: "New Fungicide" });
+
+  expect(await measureSend(orchard)).toMatchObject({
+    readNames: [],
+    writtenNames: ["records-Orchard.json"],
+  });
+});
+
+test("a device keeps the record books that another device wrote", async () => {
+  const { addDevice } = await createFarmWithThreeBooks();
+  const currentTime = new Date("2026-08-12T18:00:00");
+  const tractor = await addDevice("Tractor", { settings: SPREADSHEET, currentTime });
+
+  expect(await sendAndListRebuiltSeasons(tractor)).toEqual([]);
+});
+
+test("reverting another device's change rebuilds the record books that it wrote", async () => {
+  const { orchard, addDevice } = await createFarmWithThreeBooks();
+  const tractor = await addDevice("Tractor", { settings: SPREADSHEET });
+  await storeProduct(tractor, { ...CAPTAN, waitingDays: 28, revision: 2 });
+  await tractor.sendRecords();
+  await storeProduct(orchard, { ...CAPTAN, revision: 3 });
+
+  expect(await sendAndListRebuiltSeasons(orchard)).toEqual([2026, 2025, 2024]);
+});
+
+test("a device rebuilds another device's truncated record book", async () => {
+  const { directory, addDevice } = await createFarmWithThreeBooks();
+  directory.truncateFile("record-book-2025.xlsx");
+  const tractor = await addDevice("Tractor", { settings: SPREADSHEET });
+
+  expect(await sendAndListRebuiltSeasons(tractor)).toEqual([2025]);
+});
+
+test("a device rebuilds a record book that it cannot download", async () => {
+  const { addDevice } = await createFarmWithThreeBooks();
+  const tractor = await addDevice("Tractor", { settings: SPREADSHEET });
+  failRequests(tractor.services.syncFolder, "read", "record-book-2025.xlsx", "locked");
+
+  expect(await sendAndListRebuiltSeasons(tractor)).toEqual([2025]);
+});
+
+test("a form that opens during a send defers the remaining seasons", async () => {
+  const { directory, orchard } = await createFarmWithThreeBooks();
+  directory.deleteFile("record-book-2025.xlsx");
+  directory.deleteFile("record-book-2026.xlsx");
+  runDuringNextWrite(orchard, () => orchard.dispatch(formOpened()));
+
+  expect(await sendAndListRebuiltSeasons(orchard)).toEqual([2026]);
 });
 
 test("a deleted record book is rebuilt", async () => {

@@ -1,12 +1,12 @@
 import FileImportIcon from "@hugeicons/core-free-icons/FileImportIcon";
-import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, type ReactElement } from "react";
 
 import { useLocalization } from "@/i18n/use-localization";
 import { useIsOnline } from "@/services/use-is-online";
-import { useAppSelector } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnsentEntries } from "@/store/records/queue-selectors";
-import { selectSendStep } from "@/store/sync/send-status-slice";
+import { buildResumed, selectIsBuildPaused, selectSendStep } from "@/store/sync/send-status-slice";
 import { selectFailedRun, selectHasMasterDataFileChanged } from "@/store/sync/sync-selectors";
 import { selectFileProblems, selectLastSendAt, selectSyncLink } from "@/store/sync/sync-slice";
 import { Button } from "@/ui/button";
@@ -25,6 +25,7 @@ const COUNTED_SYNC_STATES = ["pending", "changed", "deletedPending", "failed"] a
 export function SyncScreen(): ReactElement {
   const { t, formatNumber } = useLocalization();
   const { isSending, sendNow } = useSendNow();
+  useBuildWithoutPause();
   const unsentEntries = useAppSelector(selectUnsentEntries);
   const hasMasterDataFileChanged = useAppSelector(selectHasMasterDataFileChanged);
   const sendStep = useAppSelector(selectSendStep);
@@ -75,6 +76,18 @@ export function SyncScreen(): ReactElement {
       <SyncRows />
     </ScrollContent>
   );
+}
+
+/** Otherwise this screen would report a finished send whose season files are still outdated. */
+function useBuildWithoutPause(): void {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isBuildPaused = useAppSelector(selectIsBuildPaused);
+  useEffect(() => {
+    if (isFocused && isBuildPaused) {
+      dispatch(buildResumed());
+    }
+  }, [dispatch, isFocused, isBuildPaused]);
 }
 
 type MainButtonProps = { readonly status: SyncStatus; readonly onSend: () => void };
