@@ -1,5 +1,6 @@
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FLOATING_SHADOW, radii, sizes, spacing } from "@/theme/tokens";
@@ -25,7 +26,10 @@ export function FloatingActionButton({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
       style={[styles.button, { bottom: insets.bottom + spacing.lg }]}
     >
       <Icon source={Add01Icon} color="textInverse" />

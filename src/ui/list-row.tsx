@@ -1,6 +1,6 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type AccessibilityProps } from "react-native";
+import { Keyboard, StyleSheet, View, type AccessibilityProps } from "react-native";
 
 import { sizes, spacing } from "@/theme/tokens";
 
@@ -21,7 +21,7 @@ export type ListRowProps = AccessibilityProps & {
   readonly onPress?: () => void;
 };
 
-/** A full-width row with its own page margin and bottom divider. */
+/** A full-width row with its own page margin and bottom divider. A press closes the keyboard. */
 export function ListRow({
   title,
   subtitle,
@@ -57,7 +57,10 @@ export function ListRow({
         <Touchable
           feedback="highlight"
           disabled={isDisabled}
-          onPress={() => onPress()}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
           style={styles.row}
           {...accessibilityProps}
         >

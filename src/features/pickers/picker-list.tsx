@@ -1,8 +1,7 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { MasterDataCollection, MasterDataItem, ProductKind } from "@/domain/master-data";
@@ -15,6 +14,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectFarmBook } from "@/store/records/record-selectors";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
+import { List } from "@/ui/list";
 import { ListRow } from "@/ui/list-row";
 import { SearchField } from "@/ui/search-field";
 import { SectionHeader } from "@/ui/section-header";
@@ -77,10 +77,7 @@ export function PickerList<Item extends MasterDataItem>(
       title: item.name,
       subtitle: joinDetails(!item.active && t("terms.inactive"), props.formatSubtitle(item)),
       trailing: props.renderTrailing?.(item),
-      onPress: () => {
-        Keyboard.dismiss();
-        onPressItem(item.id);
-      },
+      onPress: () => onPressItem(item.id),
     };
     return selectionRole ? (
       <SelectionRow
@@ -104,16 +101,13 @@ export function PickerList<Item extends MasterDataItem>(
         />
         {filter?.control}
       </View>
-      <FlashList
+      <List
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderScrollComponent={renderScrollComponent}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        bottomPadding={insets.bottom}
         ListEmptyComponent={
           <Text color="textSecondary" style={styles.emptyText}>
             {searchText === ""

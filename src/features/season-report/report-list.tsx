@@ -1,33 +1,25 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createSearchMatcher } from "@/domain/text";
 import { spacing } from "@/theme/tokens";
+import { List, type ListProps } from "@/ui/list";
 import { NoMatches } from "@/ui/no-matches";
 import { SearchField } from "@/ui/search-field";
 
 const MIN_SEARCHABLE_ITEM_COUNT = 12;
 
-type SearchableReportListProps<Item> = FlashListProps<Item> & {
+type SearchableReportListProps<Item> = ListProps<Item> & {
   readonly data: readonly Item[];
   readonly searchPlaceholder: string;
   readonly listSearchFields: (item: Item) => readonly (string | undefined)[];
 };
 
 /** The scrolling body of a report screen. */
-export function ReportList<Item>(props: FlashListProps<Item>): ReactElement {
+export function ReportList<Item>(props: ListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
-  return (
-    <FlashList
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-      {...props}
-    />
-  );
+  return <List bottomPadding={insets.bottom + spacing.lg} {...props} />;
 }
 
 /** A long list gets a search field. A search hides the header, so results clear the keyboard. */

@@ -1,5 +1,4 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 
 import {
@@ -9,6 +8,7 @@ import {
 } from "@/exchange/master-data-workbook/content-error";
 import { useLocalization } from "@/i18n/use-localization";
 import { spacing } from "@/theme/tokens";
+import { List } from "@/ui/list";
 import { ListRow } from "@/ui/list-row";
 import { PageSection } from "@/ui/page-section";
 import { Text } from "@/ui/text";
@@ -23,7 +23,7 @@ type ContentErrorListProps = {
 export function ContentErrorList({ errors, footer }: ContentErrorListProps): ReactElement {
   const { t } = useLocalization();
   return (
-    <FlashList
+    <List
       data={errors}
       ListHeaderComponent={
         <ImportHeading
@@ -34,7 +34,7 @@ export function ContentErrorList({ errors, footer }: ContentErrorListProps): Rea
         />
       }
       ListFooterComponent={<PageSection>{footer}</PageSection>}
-      contentContainerStyle={{ paddingBottom: spacing.lg }}
+      bottomPadding={spacing.lg}
       renderItem={({ item: error }) => (
         <ListRow title={formatErrorLocation(error, t)} subtitle={formatErrorCell(error, t)}>
           <Text color="error">{error.message}</Text>

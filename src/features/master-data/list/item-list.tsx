@@ -1,5 +1,5 @@
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +9,7 @@ import { spacing } from "@/theme/tokens";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { FloatingActionButton, useFloatingButtonPadding } from "@/ui/floating-action-button";
+import { List } from "@/ui/list";
 import { NoMatches } from "@/ui/no-matches";
 import { ScrollContent } from "@/ui/scroll-content";
 import { SearchField } from "@/ui/search-field";
@@ -31,7 +32,7 @@ type ItemListProps = {
 
 export function ItemList({ collection, items }: ItemListProps): ReactElement {
   const { t, formatNumber } = useLocalization();
-  const paddingBottom = useFloatingButtonPadding();
+  const bottomPadding = useFloatingButtonPadding();
   const [query, setQuery] = useState("");
   const listRef = useRef<FlashListRef<ItemListEntry>>(null);
   const rows = useItemRows(items);
@@ -53,7 +54,7 @@ export function ItemList({ collection, items }: ItemListProps): ReactElement {
           onChangeQuery={changeQuery}
         />
       </View>
-      <FlashList
+      <List
         ref={listRef}
         data={searchItemRows(rows, query)}
         keyExtractor={(entry) => (entry.type === "item" ? `item:${entry.id}` : entry.type)}
@@ -67,11 +68,7 @@ export function ItemList({ collection, items }: ItemListProps): ReactElement {
         }
         ListHeaderComponent={query === "" ? <LastImportRow /> : null}
         ListEmptyComponent={<NoMatches query={query} />}
-        // Otherwise a cleared search keeps its first match at the top, with earlier rows above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
+        bottomPadding={bottomPadding}
       />
       <FloatingActionButton
         label={t(`masterData.${collection}.singular`)}

@@ -3,7 +3,6 @@ import DeliveryTruck01Icon from "@hugeicons/core-free-icons/DeliveryTruck01Icon"
 import DropletIcon from "@hugeicons/core-free-icons/DropletIcon";
 import PackageIcon from "@hugeicons/core-free-icons/PackageIcon";
 import Plant02Icon from "@hugeicons/core-free-icons/Plant02Icon";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,6 +16,7 @@ import { selectSeason } from "@/store/session-slice";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { FloatingActionButton, useFloatingButtonPadding } from "@/ui/floating-action-button";
+import { List } from "@/ui/list";
 import { NoMatches } from "@/ui/no-matches";
 import { PageSection } from "@/ui/page-section";
 import { SearchField } from "@/ui/search-field";
@@ -61,7 +61,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <List
         data={buildListRows(records, query, localization)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
@@ -78,10 +78,7 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
         }
         refreshing={isSending}
         onRefresh={sendNow}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomPadding }}
+        bottomPadding={bottomPadding}
         ListHeaderComponent={
           <>
             <DraftNotice type={type} />

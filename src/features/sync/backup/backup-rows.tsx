@@ -12,10 +12,10 @@ import { selectToday } from "@/store/session-slice";
 import { createBackup, readBackup, restoreBackup } from "@/store/sync/backup-thunks";
 import { Card } from "@/ui/card";
 import { ListRow } from "@/ui/list-row";
+import { Spinner } from "@/ui/spinner";
 import { Text } from "@/ui/text";
 import { showToast } from "@/ui/toast";
 
-import { Spinner } from "../spinner";
 import { StoreWriteSheet } from "../store-write-sheet";
 
 export function BackupRows(): ReactElement {

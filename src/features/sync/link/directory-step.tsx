@@ -2,7 +2,6 @@ import ArrowUp02Icon from "@hugeicons/core-free-icons/ArrowUp02Icon";
 import Folder01Icon from "@hugeicons/core-free-icons/Folder01Icon";
 import FolderAddIcon from "@hugeicons/core-free-icons/FolderAddIcon";
 import FolderOpenIcon from "@hugeicons/core-free-icons/FolderOpenIcon";
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useState, type ReactElement } from "react";
 
 import { useLocalization } from "@/i18n/use-localization";
@@ -11,6 +10,7 @@ import { useServices } from "@/services/services-context";
 import type { SyncFolder } from "@/services/sync-folder";
 import { Button } from "@/ui/button";
 import { Icon } from "@/ui/icon";
+import { List } from "@/ui/list";
 import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
 import { ScreenFooter } from "@/ui/screen-footer";
@@ -82,7 +82,7 @@ export function DirectoryStep({
 
   return (
     <>
-      <FlashList
+      <List
         data={listing?.subdirectoryNames}
         keyExtractor={(name) => name}
         ListHeaderComponent={header}
