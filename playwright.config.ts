@@ -1,11 +1,12 @@
 import { defineConfig } from "@playwright/test";
 
+import type { AppOptions } from "./e2e/support/app-fixture";
 import { CHROMIUM_LAUNCH_OPTIONS } from "./scripts/chromium";
 
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
-export default defineConfig({
+export default defineConfig<AppOptions>({
   testDir: "e2e",
   tsconfig: "tsconfig.json",
   timeout: 120_000,
@@ -30,6 +31,11 @@ export default defineConfig({
       name: "screenshots-small-german",
       testMatch: "*.screens.ts",
       use: { viewport: SMALL_PHONE, locale: "de-DE" },
+    },
+    {
+      name: "screenshots-large-text",
+      testMatch: "*.screens.ts",
+      use: { isMobile: true, fontScale: 2 },
     },
   ],
 });

@@ -74,9 +74,15 @@ async function findSeriousViolations(page: Page) {
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
+export type AppOptions = {
+  /** The phone's font size setting. A value other than 1 requires `isMobile`. */
+  fontScale: number;
+};
+
 /** `app` opens the browser preview, and fails the test on any console error or warning. */
-export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page, locale }, runTest, testInfo) => {
+export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
+  fontScale: [1, { option: true }],
+  app: async ({ page, locale, fontScale }, runTest, testInfo) => {
     const server = await startPreviewServer();
     const consoleErrors: string[] = [];
     page.on("pageerror", (error) => consoleErrors.push(String(error)));
@@ -87,6 +93,10 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     });
     await page.goto(server.url);
     await page.waitForFunction(() => "devControls" in globalThis);
+    await page.evaluate(
+      (scale) => document.body.style.setProperty("text-size-adjust", `${scale * 100}%`),
+      fontScale,
+    );
     await page.evaluate(() => devControls.hideMenu());
     await page.evaluate((time) => devControls.freezeClock(new Date(time)), DEFAULT_TIME);
     await runTest(createAppDriver(page, testInfo, locale));
