@@ -81,9 +81,14 @@ export function RecordListScreen({ type, header }: RecordListScreenProps): React
         bottomPadding={bottomPadding}
         ListHeaderComponent={
           <>
-            <DraftNotice type={type} />
-            <SetupChecklist />
-            {header}
+            {/* A search hides the cards, so its field and results clear the keyboard. */}
+            {query === "" && (
+              <>
+                <DraftNotice type={type} />
+                <SetupChecklist />
+                {header}
+              </>
+            )}
             {records.length > 0 && (
               <PageSection>
                 <SearchField
