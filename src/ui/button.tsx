@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { radii, sizes, spacing, type ColorName } from "@/theme/tokens";
 import { createThemedStyles, useColors } from "@/theme/use-theme";
@@ -50,7 +50,11 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isFilled && isDisabled && styles.disabledFill]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isBusy && (
+        <View aria-hidden>
+          <ActivityIndicator color={colors[color]} />
+        </View>
+      )}
       {!isBusy && icon && <Icon source={icon} size="medium" color={color} />}
       <Text
         variant={isCompact ? "body" : "bodyLarge"}

@@ -7,8 +7,8 @@ import { Button } from "./button";
 import type { IconSource } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Sheet } from "./sheet";
+import { SheetTitle } from "./sheet-title";
 import { Text } from "./text";
-import { useAnnouncement } from "./use-announcement";
 
 type ConfirmationSheetProps = {
   readonly icon: IconSource;
@@ -37,7 +37,6 @@ export function ConfirmationSheet({
   isBusy,
   children,
 }: ConfirmationSheetProps): ReactElement {
-  useAnnouncement(title);
   const confirmProps = { label: confirmLabel, onPress: onConfirm, isBusy };
   const cancelProps = { label: cancelLabel, onPress: onCancel };
   const [mainProps, alternativeProps] =
@@ -47,9 +46,7 @@ export function ConfirmationSheet({
       <View style={styles.content}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.group}>
-          <Text role="heading" variant="headline" weight="medium">
-            {title}
-          </Text>
+          <SheetTitle variant="headline">{title}</SheetTitle>
           <Text variant="bodyLarge" color="textSecondary">
             {message}
           </Text>

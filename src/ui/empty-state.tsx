@@ -6,6 +6,7 @@ import { spacing, type Tone } from "@/theme/tokens";
 import type { IconSource } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 
 type EmptyStateProps = {
   readonly icon: IconSource;
@@ -24,6 +25,7 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  useAnnouncement(tone === "error" ? title : undefined);
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} isLarge />

@@ -2,7 +2,7 @@ import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing, typography } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 import { InvalidFieldsContext } from "./form-layout";
 import { Icon } from "./icon";
@@ -52,9 +52,7 @@ export function Field({
       {children}
       {isInvalid && (
         <View accessible role="alert" style={styles.errorRow}>
-          <View style={styles.errorIcon}>
-            <Icon source={AlertCircleIcon} size="small" color="error" />
-          </View>
+          <Icon source={AlertCircleIcon} size="small" color="error" />
           <Text color="error" style={styles.shrinkingText}>
             {errorMessage}
           </Text>
@@ -72,7 +70,6 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   labelRow: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
-  errorRow: { flexDirection: "row", gap: spacing.xs },
-  errorIcon: { height: typography.body.lineHeight, justifyContent: "center" },
+  errorRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   shrinkingText: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -19,6 +19,9 @@ import { createThemedStyles } from "@/theme/use-theme";
 
 import { ScreenFooter } from "./screen-footer";
 
+/** A taller footer, as with large text, would leave no room for a field above the keyboard. */
+const MAX_STICKY_FOOTER_FRACTION = 0.2;
+
 /** Each `Field` that shows an error adds its view to this set. */
 export const InvalidFieldsContext = createContext<Set<View> | undefined>(undefined);
 
@@ -29,7 +32,7 @@ type FormLayoutProps = {
   readonly submitCount: number;
 };
 
-/** Scrolling fields above a footer. The footer and the focused field stay above the keyboard. */
+/** Scrolling fields above a footer. A short footer and the focused field stay above the keyboard. */
 export function FormLayout({ children, footer, submitCount }: FormLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,6 +40,8 @@ export function FormLayout({ children, footer, submitCount }: FormLayoutProps): 
   const contentRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height: windowHeight } = useWindowDimensions();
+  const isFooterSticky = footerHeight <= windowHeight * MAX_STICKY_FOOTER_FRACTION;
 
   useEffect(() => {
     const content = contentRef.current;
@@ -52,7 +57,7 @@ export function FormLayout({ children, footer, submitCount }: FormLayoutProps): 
     <>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight - insets.bottom + spacing.xxl}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
       >
@@ -60,9 +65,9 @@ export function FormLayout({ children, footer, submitCount }: FormLayoutProps): 
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: insets.bottom }}>
         <ScreenFooter
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
           style={styles.footer}
         >
           {footer}

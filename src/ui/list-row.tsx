@@ -1,6 +1,13 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import type { ReactElement, ReactNode } from "react";
-import { Keyboard, StyleSheet, View, type AccessibilityProps } from "react-native";
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+  type ViewProps,
+} from "react-native";
 
 import { sizes, spacing } from "@/theme/tokens";
 
@@ -9,17 +16,21 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export type ListRowProps = AccessibilityProps & {
-  readonly title: string;
-  readonly subtitle?: string;
-  readonly leading?: ReactNode;
-  readonly trailing?: ReactNode;
-  /** Rendered below the subtitle. */
-  readonly children?: ReactNode;
-  readonly hasChevron?: boolean;
-  readonly isDisabled?: boolean;
-  readonly onPress?: () => void;
-};
+/** At the default font size. Larger text gets more lines, so it loses no words. */
+const MAX_LINE_COUNT = 4;
+
+export type ListRowProps = AccessibilityProps &
+  Pick<ViewProps, "tabIndex"> & {
+    readonly title: string;
+    readonly subtitle?: string;
+    readonly leading?: ReactNode;
+    readonly trailing?: ReactNode;
+    /** Rendered below the subtitle. */
+    readonly children?: ReactNode;
+    readonly hasChevron?: boolean;
+    readonly isDisabled?: boolean;
+    readonly onPress?: () => void;
+  };
 
 /** A full-width row with its own page margin and bottom divider. A press closes the keyboard. */
 export function ListRow({
@@ -33,15 +44,17 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * fontScale);
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <Text variant="bodyLarge" numberOfLines={3}>
+        <Text variant="bodyLarge" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text color="textSecondary" numberOfLines={4}>
+          <Text color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -36,6 +36,7 @@ export function SelectField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={value ? `${fieldProps.label}: ${value}` : fieldProps.label}
+        accessibilityHint={fieldProps.errorMessage ?? valueDetail}
         feedback="highlight"
         onPress={() => onPress()}
         style={[

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/theme/tokens";
 
+import { SheetTitle } from "./sheet-title";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -14,9 +15,9 @@ type SheetHeaderProps = {
 export function SheetHeader({ title, action }: SheetHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" weight="medium" style={styles.title}>
+      <SheetTitle variant="title" style={styles.title}>
         {title}
-      </Text>
+      </SheetTitle>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text weight="medium">{action.label}</Text>

@@ -1,13 +1,22 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { useFocusEffect } from "expo-router";
-import { use, useCallback, useEffect, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import {
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,10 +25,13 @@ import { durationsMs, opacities, radii, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/use-theme";
 
 import { SetOpenSheetCountContext } from "./screen";
+import { SheetTitleRefContext } from "./sheet-title";
+import { Touchable } from "./touchable";
 
 const TALL_SNAP_POINTS = ["90%"];
 const ANIMATION_CONFIG = { duration: durationsMs.standard };
-const EXIT_ANIMATION = FadeOut.duration(durationsMs.short);
+// On Android an exit animation can crash the renderer (software-mansion/react-native-reanimated#8422).
+const EXIT_ANIMATION = Platform.OS === "ios" ? FadeOut.duration(durationsMs.short) : undefined;
 
 type SheetProps = {
   /** Called after a drag down, a press on the backdrop or the system's back action. */
@@ -45,6 +57,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const setOpenSheetCount = use(SetOpenSheetCountContext);
+  const titleRef = useRef(null);
+  const sheetId = useId();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -62,9 +76,17 @@ export function Sheet({
     }, [onClose]),
   );
 
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current !== null) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, "focus");
+    }
+  }
+
   return (
     <Portal>
       <Animated.View
+        // The portal host sets no keys, so a sheet would inherit the state of the one it replaces.
+        key={sheetId}
         exiting={EXIT_ANIMATION}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
@@ -83,35 +105,49 @@ export function Sheet({
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onChange={focusTitle}
           onClose={onClose}
         >
-          {isTall ? (
-            <View style={styles.tallContent}>{children}</View>
-          ) : (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
-            >
-              {children}
-            </BottomSheetScrollView>
-          )}
+          <SheetTitleRefContext value={titleRef}>
+            {isTall ? (
+              <View style={styles.tallContent}>{children}</View>
+            ) : (
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
+              >
+                {children}
+              </BottomSheetScrollView>
+            )}
+          </SheetTitleRefContext>
         </BottomSheet>
       </Animated.View>
     </Portal>
   );
 }
 
+/** VoiceOver activates the library's own backdrop by a tap at its centre, which the sheet covers. */
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useLocalization();
+  const sheet = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={opacities.backdrop}
-      accessibilityLabel={t("common.close")}
-      accessibilityHint={t("common.close")}
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Touchable
+        aria-label={t("common.close")}
+        onPress={() => sheet.close()}
+        onAccessibilityTap={() => sheet.close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -12,15 +12,21 @@ type SwitchRowProps = {
   readonly onChange: (value: boolean) => void;
 };
 
+/** A press anywhere on the row toggles. A screen reader operates the switch itself. */
 export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
       trailing={
         <Switch
-          aria-label={title}
+          // `Switch` ignores `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.success, false: colors.inputBorder }}

@@ -15,7 +15,12 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   return (
     <Field label={label} labelDetail={labelDetail} hint={hint} errorMessage={errorMessage}>
-      <TextInput aria-label={label} isInvalid={errorMessage !== undefined} {...inputProps} />
+      <TextInput
+        aria-label={label}
+        accessibilityHint={errorMessage ?? hint}
+        isInvalid={errorMessage !== undefined}
+        {...inputProps}
+      />
     </Field>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { fontFamilies, MAX_FONT_SCALE, typography, type ColorName } from "@/theme/tokens";
 import { useColors } from "@/theme/use-theme";
 
-type TextProps = NativeTextProps & {
+export type TextProps = NativeTextProps & {
+  readonly ref?: Ref<NativeText>;
   readonly variant?: keyof typeof typography;
   readonly weight?: keyof typeof fontFamilies;
   readonly color?: ColorName;

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { TAB_ROLE } from "@/ui/tab-role";
+
 const FRAME_DURATION_MS = 16;
 
 /** Runs due timers and the promise callbacks that they start. */
@@ -11,7 +13,10 @@ export async function pressControl(
   role: "button" | "tab" | "checkbox" | "radio",
   name: string | RegExp,
 ) {
-  const control = await screen.findByRole(role, { name, disabled: false });
+  const control = await screen.findByRole(role === "tab" ? TAB_ROLE : role, {
+    name,
+    disabled: false,
+  });
   await act(async () => fireEvent.press(control));
   await advanceTime();
 }

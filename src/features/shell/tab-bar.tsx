@@ -6,6 +6,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectUnsentCount } from "@/store/records/queue-selectors";
 import { iconSizes, radii, sizes, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/use-theme";
+import { TAB_ROLE } from "@/ui/tab-role";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
 
@@ -54,7 +55,7 @@ export function TabBar({ state, navigation }: TabBarProps): ReactElement {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={count > 0 ? `${label}, ${t("shell.waitingCount", { count })}` : label}
               onPress={() => navigation.navigate(routeName)}

@@ -10,6 +10,7 @@ import { sizes, spacing } from "@/theme/tokens";
 import { IconButton } from "@/ui/icon-button";
 import { Screen } from "@/ui/screen";
 import { Text } from "@/ui/text";
+import { useIsNarrowLayout } from "@/ui/use-is-narrow-layout";
 
 import { SeasonSelector } from "./season-selector";
 import { TabBar, TABS, type TabBarProps } from "./tab-bar";
@@ -19,6 +20,7 @@ const TAB_OPTIONS = { swipeEnabled: false, animationEnabled: false, lazy: true }
 
 export function TabsLayout(): ReactElement {
   const { t } = useLocalization();
+  const isNarrow = useIsNarrowLayout();
   const farmName = useAppSelector((state) => state.profile.name);
   const isOnboardingComplete = useAppSelector((state) => state.settings.isOnboardingComplete);
   if (!isOnboardingComplete) {
@@ -29,9 +31,9 @@ export function TabsLayout(): ReactElement {
       <View style={styles.header}>
         <Text
           role="heading"
-          variant="headline"
+          variant={isNarrow ? "title" : "headline"}
           weight="medium"
-          numberOfLines={1}
+          numberOfLines={isNarrow ? 2 : 1}
           style={styles.title}
         >
           {farmName || t("common.appName")}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { TAB_ROLE } from "@/ui/tab-role";
 import { createSpray, MASTER_DATA, OPERATOR_ONE } from "@test/support/fixtures";
 import { renderApp, restartApp } from "@test/support/render-app";
 import { fillField, pressButton, pressControl } from "@test/support/user-actions";
@@ -45,7 +46,7 @@ test("the extra waiting day moves the earliest harvest date", async () => {
 
 test("the language follows the first supported language of the phone", async () => {
   await renderApp({ languageTags: ["fr-FR", "it-IT"] });
-  expect(screen.getByRole("tab", { name: "Trattamenti" })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: "Trattamenti" })).toBeOnTheScreen();
 });
 
 test("a selected language applies at once", async () => {

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { SyncFolderError } from "@/services/sync-folder";
 import { AUTO_SEND_DELAY_MS } from "@/store/sync/auto-send";
+import { TAB_ROLE } from "@/ui/tab-role";
 import { createFakeServices } from "@dev/fakes/fake-services";
 import { openExchangeDirectory } from "@test/support/exchange-directory";
 import { createOtherDeviceFile, createSpray } from "@test/support/fixtures";
@@ -60,7 +61,7 @@ test("the first link leads to the import, with only the tabs underneath", async 
     settings: { format: "farmProgram" },
   });
   await pressSystemBack();
-  expect(screen.getByRole("tab", { name: "Sprays" })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: "Sprays" })).toBeOnTheScreen();
   expect(router.canGoBack()).toBe(false);
 });
 
