@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 
 import { AppRoot } from "@/app-root";
+import type { AppServices } from "@/services/app-services";
 
 import { createDevControls, type DevControls, type DevHost } from "./dev-controls";
 import { createDevEnvironment } from "./dev-environment";
@@ -36,8 +37,14 @@ export function DevApp(): ReactElement | null {
   }
   return (
     <>
-      <AppRoot key={startCount} services={controls.services} />
+      <AppInstance key={startCount} services={controls.services} />
       {!isMenuHidden && <DevMenu controls={controls} />}
     </>
   );
+}
+
+/** The app keeps one store per services object, so a copy makes it load as a new process would. */
+function AppInstance({ services }: { readonly services: AppServices }): ReactElement {
+  const [instanceServices] = useState(() => ({ ...services }));
+  return <AppRoot services={instanceServices} />;
 }

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 
 import { useLocalization } from "@/i18n/use-localization";
 import type { DateTimePickerProps } from "@/services/app-services";
@@ -30,6 +30,7 @@ function AndroidPickerDialog({
   onCancel,
 }: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() => {
+    Keyboard.dismiss();
     DateTimePickerAndroid.open({
       mode,
       value,
@@ -37,6 +38,7 @@ function AndroidPickerDialog({
       is24Hour: true,
       onValueChange: (_event, selectedValue) => onConfirm(selectedValue),
       onDismiss: onCancel,
+      onError: onCancel,
     });
   });
   useEffect(() => openDialog(), []);

@@ -9,7 +9,16 @@ export function createFileLogger(): Logger {
   const file = new File(Paths.document, "espalier.log");
   return createBoundedLogger({
     getCurrentTime: () => new Date(),
-    initialText: file.exists ? file.textSync() : "",
+    initialText: readLogFile(file),
     persistText: (text) => file.write(text),
   });
+}
+
+/** A missing or unreadable log must not stop the app. iOS rejects one that ends inside a character. */
+function readLogFile(file: File): string {
+  try {
+    return file.textSync();
+  } catch {
+    return "";
+  }
 }

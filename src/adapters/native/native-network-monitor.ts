@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from "expo-network";
 
 import type { NetworkMonitor } from "@/services/app-services";
 
@@ -10,8 +15,9 @@ export function startNetworkMonitor(): NetworkMonitor {
   const monitor = createNetworkMonitor();
 
   // `isInternetReachable` is ignored: a WebDAV server can be on a farm network without internet.
+  // `isConnected` is ignored: Android reports false for every network of unknown type.
   function applyState(state: NetworkState): void {
-    monitor.setIsOnline(state.isConnected !== false);
+    monitor.setIsOnline(state.type !== NetworkStateType.NONE);
   }
 
   function refreshState(): void {

@@ -1,16 +1,15 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Provider } from "react-redux";
 
 import { findSupportedLanguage, i18n } from "@/i18n/translator";
-import { useLocalization } from "@/i18n/use-localization";
 import type { AppServices } from "@/services/app-services";
 import { useServices } from "@/services/services-context";
 import { openAppStore } from "@/store/open-app-store";
 import { getAppLanguage } from "@/store/settings/app-language";
 import type { AppStore } from "@/store/types";
-import { useColors } from "@/theme/use-theme";
 import { Screen } from "@/ui/screen";
+import { Spinner } from "@/ui/spinner";
 
 import { LoadFailureScreen } from "./load-failure-screen";
 
@@ -25,11 +24,11 @@ type StoreLoaderProps = {
   readonly children: ReactNode;
 };
 
+const storePromises = new WeakMap<AppServices, Promise<AppStore>>();
+
 /** Renders `children` only after the stored state was loaded completely. */
 export function StoreLoader({ onSettled, children }: StoreLoaderProps): ReactElement {
   const services = useServices();
-  const colors = useColors();
-  const { t } = useLocalization();
   const [loadState, setLoadState] = useState<LoadState>({ status: "loading" });
 
   useEffect(() => {
@@ -53,18 +52,16 @@ export function StoreLoader({ onSettled, children }: StoreLoaderProps): ReactEle
   }
   return (
     <Screen>
-      <ActivityIndicator
-        aria-label={t("common.loading")}
-        color={colors.textSecondary}
-        style={StyleSheet.absoluteFill}
-      />
+      <View style={styles.loading}>
+        <Spinner />
+      </View>
     </Screen>
   );
 }
 
 async function loadStore(services: AppServices): Promise<LoadState> {
   try {
-    const store = await openAppStore(services);
+    const store = await getOrOpenStore(services);
     await i18n.changeLanguage(getAppLanguage(store.getState().settings, services));
     return { status: "loaded", store };
   } catch (error) {
@@ -73,3 +70,16 @@ async function loadStore(services: AppServices): Promise<LoadState> {
     return { status: "failed", error };
   }
 }
+
+/**
+ * Android mounts the app again when it recreates the activity, while a send of the first mount can
+ * still be running. A second store on the same storage would overwrite the first one's records.
+ */
+function getOrOpenStore(services: AppServices): Promise<AppStore> {
+  const storePromise = storePromises.get(services) ?? openAppStore(services);
+  storePromises.set(services, storePromise);
+  storePromise.catch(() => storePromises.delete(services));
+  return storePromise;
+}
+
+const styles = StyleSheet.create({ loading: { flex: 1, justifyContent: "center" } });
