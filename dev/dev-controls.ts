@@ -23,7 +23,7 @@ export type DevControls = DevEnvironment &
     /** Replaces the stored state with `seed` and empties the demo account. */
     readonly resetDevice: (seed?: DeviceSeed) => Promise<void>;
     /** Links the device to a demo account that holds the farm's other devices. */
-    readonly loadFarm: (name: FarmName) => Promise<void>;
+    readonly loadFarm: (name: FarmName, randomSeed?: number) => Promise<void>;
     /** Erases the device and keeps the demo account, as a new phone would find it. */
     readonly reinstallApp: () => Promise<void>;
     readonly restartApp: () => Promise<void>;
@@ -54,10 +54,12 @@ export function createDevControls(
     }
   }
 
-  async function installFarm(name: FarmName): Promise<void> {
+  async function installFarm(name: FarmName, randomSeed = 1): Promise<void> {
     const today = toLocalDate(services.getCurrentTime());
     const farm =
-      name === "sample" ? createSampleFarm(today) : generateFarm({ size: name, seed: 1, today });
+      name === "sample"
+        ? createSampleFarm(today)
+        : generateFarm({ size: name, seed: randomSeed, today });
     const seed = createDeviceSeed(farm);
     await replaceAllData({ ...seed, isLinked: true });
     await writeDemoFiles(fileSystem, farm.masterData, seed.otherDeviceFiles);
@@ -72,7 +74,7 @@ export function createDevControls(
     ...environment,
     hideMenu,
     resetDevice: (seed) => runWhileStopped(() => replaceAllData(seed)),
-    loadFarm: (name) => runWhileStopped(() => installFarm(name)),
+    loadFarm: (name, randomSeed) => runWhileStopped(() => installFarm(name, randomSeed)),
     reinstallApp: () => runWhileStopped(eraseDevice),
     restartApp: () => runWhileStopped(() => Promise.resolve()),
     openRoute: (href) => router.navigate(href as Href),
