@@ -3,6 +3,7 @@ import { isPlainObject } from "@reduxjs/toolkit";
 import type { RecordShard } from "../records/record-shards";
 import type { PersistedState } from "../root-reducer";
 import type { OtherDevice } from "../sync/other-devices-slice";
+import { packDevice, unpackDevice, type PackedDevice } from "./packed-device";
 
 const SHARD_PREFIX = "records:";
 const OTHER_DEVICE_PREFIX = "otherDevices:";
@@ -54,4 +55,12 @@ export function assembleState(
     sync: getDocument("sync", defaultState.sync),
     drafts: getDocument("drafts", defaultState.drafts),
   };
+}
+
+export function toStoredValue(name: string, value: unknown): unknown {
+  return name.startsWith(OTHER_DEVICE_PREFIX) ? packDevice(value as OtherDevice) : value;
+}
+
+export function fromStoredValue(name: string, value: unknown): unknown {
+  return name.startsWith(OTHER_DEVICE_PREFIX) ? unpackDevice(value as PackedDevice) : value;
 }

@@ -2,7 +2,12 @@ import type { Storage } from "redux-persist";
 
 import type { PersistedState } from "../root-reducer";
 import type { DocumentStorage } from "./document-storage";
-import { assembleState, splitIntoDocuments } from "./state-documents";
+import {
+  assembleState,
+  fromStoredValue,
+  splitIntoDocuments,
+  toStoredValue,
+} from "./state-documents";
 
 export class StorageWriteError extends Error {
   override readonly name = "StorageWriteError";
@@ -24,7 +29,11 @@ export async function openStorageEngine(
   documentStorage: DocumentStorage,
   defaultState: PersistedState,
 ): Promise<StorageEngine> {
-  const loadedState = assembleState(await documentStorage.readDocuments(), defaultState);
+  const loadedDocuments = Array.from(
+    await documentStorage.readDocuments(),
+    ([name, value]) => [name, fromStoredValue(name, value)] as const,
+  );
+  const loadedState = assembleState(new Map(loadedDocuments), defaultState);
   const storedDocuments = splitIntoDocuments(loadedState);
   const writeFailures: unknown[] = [];
 
@@ -42,7 +51,7 @@ export async function openStorageEngine(
     }
     for (const [name, value] of documents) {
       if (storedDocuments.get(name) !== value) {
-        await documentStorage.writeDocument(name, value);
+        await documentStorage.writeDocument(name, toStoredValue(name, value));
         storedDocuments.set(name, value);
       }
     }
