@@ -52,14 +52,14 @@ function PlotPickerContent({
   const hasBothCrops = CROPS.every((crop) => plots.some((plot) => plot.crop === crop));
   const selectedArea = formatArea(sumAreaHa(plots.filter(({ id }) => selectedIds.includes(id))));
 
+  function areAllSelected(ids: readonly string[]): boolean {
+    return ids.every((id) => selectedIds.includes(id));
+  }
+
   /** Deselects `ids` if all of them are selected, and selects them otherwise. */
   function toggleIds(ids: readonly string[]): void {
     const otherIds = selectedIds.filter((id) => !ids.includes(id));
     setSelectedIds(areAllSelected(ids) ? otherIds : [...otherIds, ...ids]);
-  }
-
-  function areAllSelected(ids: readonly string[]): boolean {
-    return ids.every((id) => selectedIds.includes(id));
   }
 
   function renderHeader(matchingPlots: readonly Plot[]): ReactElement {
