@@ -5,6 +5,7 @@ import ViewOffSlashIcon from "@hugeicons/core-free-icons/ViewOffSlashIcon";
 import { useState, type ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { z } from "zod";
 
 import { ControlledTextField, createFieldSchemas } from "@/features/forms";
@@ -34,6 +35,7 @@ export function SignInStep({ provider, task, onSubmit }: SignInStepProps): React
   const { t } = localization;
   const services = useServices();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const needsServerUrl = provider.signInMethod !== "browser";
   const needsPassword = provider.signInMethod === "appPassword";
   const { text, requiredText } = createFieldSchemas(localization);
@@ -58,7 +60,10 @@ export function SignInStep({ provider, task, onSubmit }: SignInStepProps): React
   }
   const footer = (
     <>
-      <LinkErrorNotice errorCode={task.errorCode} isSignIn={needsServerUrl} />
+      {/* Above the keyboard, the notice would cover the fields of a small phone. */}
+      {!isKeyboardVisible && (
+        <LinkErrorNotice errorCode={task.errorCode} isSignIn={needsServerUrl} />
+      )}
       <Button
         label={t(needsPassword ? "onboarding.signIn.submit" : "onboarding.signIn.openBrowser")}
         isBusy={task.isRunning}
