@@ -64,13 +64,11 @@ export function describeDeviceFile(
   if (file.renamedTo !== undefined) {
     return { fileName, version, status: "renamed" };
   }
-  const { deviceId, writtenAt } = file;
   return {
     fileName,
     version,
     status: "valid",
-    deviceId,
-    writtenAt,
+    deviceId: file.deviceId,
     contentHash: hashDeviceFile(file),
   };
 }

@@ -1,4 +1,3 @@
-import type { Timestamp } from "@/domain/local-date";
 import type { DeviceFileErrorCode } from "@/exchange/device-file/device-file-codec";
 
 type UnreadableStatus = DeviceFileErrorCode | "forbidden";
@@ -15,8 +14,6 @@ export type KnownFile = {
   /** The grower chose to restore this file, so it counts as this device's despite its `deviceId`. */
   readonly isRestored?: boolean;
   /** Present once valid content was read or written. */
-  readonly writtenAt?: Timestamp;
-  /** Absent while the result of an upload is unknown. */
   readonly contentHash?: number;
 };
 

@@ -132,7 +132,7 @@ function checkIsKnownDestination(link: SyncLink): AppThunk<Promise<boolean>> {
     }
     const knownFiles = selectKnownFiles(getState());
     const knownIds = new Set(knownFiles.flatMap((file) => file.deviceId ?? []));
-    if (knownFiles.every((file) => file.writtenAt === undefined)) {
+    if (knownFiles.every((file) => file.contentHash === undefined)) {
       // No file was ever seen there, so nothing could tell two accounts apart.
       return true;
     }

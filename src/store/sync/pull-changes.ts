@@ -50,7 +50,6 @@ function mergeScan(
   scan: DirectoryScan,
 ): Promise<RootState> {
   return tryCommit((dispatch, getState, now) => {
-    const previousFiles = selectKnownFiles(getState());
     const knownFiles = scan.deviceFiles.map((file) => file.knownFile);
     for (const file of scan.deviceFiles) {
       listMergeActions(getState(), file, deviceId, now).forEach((action) => dispatch(action));
@@ -67,7 +66,7 @@ function mergeScan(
       );
     }
     // Another device may have built the season files while this device's records were unavailable.
-    if (previousFiles.some((file) => isOwnFile(file, deviceId) && hasRegressed(file, knownFiles))) {
+    if (!containsLatestUpload(state, knownFiles)) {
       dispatch(seasonHashesInvalidated());
     }
     dispatch(
@@ -99,17 +98,10 @@ function listMergeActions(
   return actions;
 }
 
-/** True if a file that was valid is gone, unreadable, or changed other than by a pending upload. */
-function hasRegressed(previous: KnownFile, knownFiles: readonly KnownFile[]): boolean {
-  if (previous.writtenAt === undefined) {
-    return false;
-  }
-  const current = knownFiles.find(
-    ({ fileName, deviceId }) => fileName === previous.fileName && deviceId === previous.deviceId,
-  );
-  return (
-    current?.status !== "valid" ||
-    (previous.contentHash !== undefined && previous.contentHash !== current.contentHash)
+/** False if this device's file is missing, unreadable, reverted or replaced by another device's. */
+function containsLatestUpload(state: RootState, knownFiles: readonly KnownFile[]): boolean {
+  return state.sync.uploadedHashes.some((hash) =>
+    knownFiles.some((file) => file.contentHash === hash),
   );
 }
 

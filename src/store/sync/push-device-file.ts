@@ -15,22 +15,25 @@ import { isOwnFile, type KnownFile } from "./known-file";
 import { createLocalDeviceFile } from "./local-entries";
 import type { SyncContext } from "./sync-context";
 import { SendError } from "./sync-run";
-import { selectKnownFiles } from "./sync-slice";
+import { selectKnownFiles, uploadStarted } from "./sync-slice";
 import { uploadDeviceFile } from "./upload-device-file";
 
-/** Makes this device's remote file equal to `state`. It writes only if the two differ. */
-export async function pushDeviceFile(context: SyncContext, state: RootState): Promise<void> {
+/** Makes this device's remote file equal to `state`. Returns its content hash. */
+export async function pushDeviceFile(context: SyncContext, state: RootState): Promise<number> {
   const target = findTargetFile(context, selectKnownFiles(state));
   const file = createLocalDeviceFile(state, createHeader(context, context.deviceLabel));
-  if (target.contentHash === hashDeviceFile(file)) {
-    return;
+  const contentHash = hashDeviceFile(file);
+  if (target.contentHash === contentHash) {
+    return contentHash;
   }
   // Stored first: if the process ends during the upload, a later deletion must still be queued.
   await context.tryCommit((dispatch, getState) => {
     const newEntries = selectUnsentEntries(getState()).filter((entry) => !entry.wasSendAttempted);
     dispatch(entriesStored(newEntries.map((entry) => ({ ...entry, wasSendAttempted: true }))));
+    dispatch(uploadStarted({ previousHash: target.contentHash, contentHash }));
   });
   await uploadDeviceFile(context, target, file);
+  return contentHash;
 }
 
 /** Empties the files of this device's earlier labels. `pushDeviceFile` must have succeeded. */

@@ -46,9 +46,9 @@ function runSendSteps(link: SyncLink): AppThunk<Promise<RunOutcome>> {
 
       dispatch(sendStatusChanged({ step: "writing" }));
       batch = selectUnsentEntries(state);
-      await pushDeviceFile(context, state);
+      const contentHash = await pushDeviceFile(context, state);
       isBatchSent = true;
-      const sentState = await markAsSent(context, state);
+      const sentState = await markAsSent(context, state, contentHash);
       await markRenamedFiles(context, state);
 
       dispatch(sendStatusChanged({ step: "building" }));
@@ -70,12 +70,13 @@ function runSendSteps(link: SyncLink): AppThunk<Promise<RunOutcome>> {
 async function markAsSent(
   { services, tryCommit }: SyncContext,
   state: RootState,
+  contentHash: number,
 ): Promise<RootState> {
   const sentAt = services.getCurrentTime().toISOString();
   await tryCommit((dispatch, getState) => {
     const entries = listUnchangedEntries(getState(), selectUnsentEntries(state));
     dispatch(entriesStored(entries.map((entry) => applySendSuccess(entry, sentAt))));
-    dispatch(deviceFileSent(sentAt));
+    dispatch(deviceFileSent({ sentAt, contentHash }));
   });
   return { ...state, sync: { ...state.sync, lastSendAt: sentAt } };
 }

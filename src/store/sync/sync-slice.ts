@@ -30,6 +30,8 @@ type SyncSliceState = {
   readonly lastLink?: SyncLink;
   readonly directory: DirectoryState;
   readonly seasonHashes: SeasonHashes;
+  /** The content hash of the last upload and, until that succeeds, of the content before it. */
+  readonly uploadedHashes: number[];
   readonly lastSendAt?: Timestamp;
   /** The latest run, while its error is unresolved. */
   readonly failedRun?: SyncRun;
@@ -40,6 +42,7 @@ type SyncSliceState = {
 const initialState: SyncSliceState = {
   directory: { knownFiles: [], fileProblems: [] },
   seasonHashes: {},
+  uploadedHashes: [],
   runs: [],
 };
 
@@ -79,8 +82,13 @@ export const syncSlice = createSlice({
         state.seasonHashes[Number(season)] = null;
       }
     },
-    deviceFileSent(state, action: PayloadAction<Timestamp>) {
-      state.lastSendAt = action.payload;
+    uploadStarted(state, action: PayloadAction<{ previousHash?: number; contentHash: number }>) {
+      const { previousHash, contentHash } = action.payload;
+      state.uploadedHashes = [contentHash, previousHash].filter((hash) => hash !== undefined);
+    },
+    deviceFileSent(state, action: PayloadAction<{ sentAt: Timestamp; contentHash: number }>) {
+      state.lastSendAt = action.payload.sentAt;
+      state.uploadedHashes = [action.payload.contentHash];
     },
     runFinished(state, { payload: run }: PayloadAction<SyncRun>) {
       const olderRuns = isRepetition(run, state.runs[0]) ? state.runs.slice(1) : state.runs;
@@ -112,6 +120,7 @@ export const {
   seasonHashStored,
   remoteSeasonsFound,
   seasonHashesInvalidated,
+  uploadStarted,
   deviceFileSent,
   runFinished,
   errorResolved,

@@ -31,8 +31,7 @@ export async function uploadDeviceFile(
   }
 
   // Stored first, so that a truncated result is recognized as this device's own file.
-  const pendingFile = { ...target, version: undefined, contentHash: undefined };
-  await tryCommit((dispatch) => dispatch(knownFileStored(pendingFile)));
+  await tryCommit((dispatch) => dispatch(knownFileStored({ ...target, version: undefined })));
   await syncFolder.write(filePath, bytes);
 
   // After a storage failure the file can hold records that the stored state lacks. Without a

@@ -207,13 +207,34 @@ test("a send that overlaps with another device's leaves both devices' records", 
   expect(directory.readExportedSprayIds()).toEqual(sprays.map(({ id }) => id));
 });
 
-test("season files that were built while a device's file was damaged are rebuilt by its next send", async () => {
-  const { directory, orchard, addDevice, spray } = await createFarmWithSentSpray();
-  directory.truncateFile("records-Orchard.json");
-  const tractor = await addDevice("Tractor", { pendingRecords: [createSpray()] });
-  await tractor.sendRecords();
+describe("a device rebuilds the season files that were built without its truncated file", () => {
+  async function createFarmWithUnfetchedSpray() {
+    const farm = await createFarmWithSentSpray();
+    const tractorSpray = createSpray();
+    const tractor = await farm.addDevice("Tractor", { pendingRecords: [tractorSpray] });
+    await tractor.sendRecords();
+    return { ...farm, tractor, tractorSpray };
+  }
 
-  await orchard.sendRecords();
+  test("if the file was truncated between two sends", async () => {
+    const { directory, orchard, tractor, tractorSpray } = await createFarmWithUnfetchedSpray();
+    directory.truncateFile("records-Tractor.json");
+    await orchard.sendRecords();
 
-  expect(directory.readExportedSprayIds()).toContain(spray.id);
+    await tractor.sendRecords();
+
+    expect(directory.readExportedSprayIds()).toContain(tractorSpray.id);
+  });
+
+  test("if the file was truncated during a send", async () => {
+    const { directory, orchard, tractor, tractorSpray } = await createFarmWithUnfetchedSpray();
+    directory.deleteFile("sprays-2026.csv");
+    runDuringNextWrite(tractor, () => directory.truncateFile("records-Tractor.json"));
+    await tractor.sendRecords();
+    await orchard.sendRecords();
+
+    await tractor.sendRecords();
+
+    expect(directory.readExportedSprayIds()).toContain(tractorSpray.id);
+  });
 });

@@ -1,6 +1,12 @@
 import { isDeviceFileName } from "@/exchange/device-file/device-label";
+import { SyncFolderError } from "@/services/sync-folder";
 import { createSpray } from "@test/support/fixtures";
-import { createFarmWithSentSpray, measureSend, restartDevice } from "@test/support/sync-farm";
+import {
+  createFarmWithSentSpray,
+  interceptNextWrite,
+  measureSend,
+  restartDevice,
+} from "@test/support/sync-farm";
 
 const ONE_LISTING = { listCount: 1, readNames: [], writtenNames: [], writtenByteCount: 0 };
 
@@ -67,4 +73,17 @@ test("an unreadable file and a conflict copy are downloaded only once", async ()
   await orchard.sendRecords();
 
   expect(await measureSend(orchard)).toEqual(ONE_LISTING);
+});
+
+test("the retry after a lost reply uploads neither the device file nor an old season", async () => {
+  const pendingRecords = [createSpray({ date: "2025-06-01" })];
+  const { orchard } = await createFarmWithSentSpray({ settings: SPREADSHEET, pendingRecords });
+  await orchard.saveRecord(createSpray());
+  interceptNextWrite(orchard.services.syncFolder, async (performWrite) => {
+    await performWrite();
+    throw new SyncFolderError("timeout", "Simulated loss of the response");
+  });
+  await orchard.sendRecords();
+
+  expect((await measureSend(orchard)).writtenNames).toEqual(["record-book-2026.xlsx"]);
 });
