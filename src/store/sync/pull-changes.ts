@@ -67,7 +67,7 @@ function mergeScan(
     }
     // Another device may have built the season files while this device's records were unavailable.
     if (!containsLatestUpload(state, knownFiles)) {
-      dispatch(seasonHashesInvalidated());
+      dispatch(seasonHashesInvalidated({ firstSeason: 0 }));
     }
     dispatch(
       directoryScanned({

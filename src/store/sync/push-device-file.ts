@@ -15,7 +15,7 @@ import { isOwnFile, type KnownFile } from "./known-file";
 import { createLocalDeviceFile } from "./local-entries";
 import type { SyncContext } from "./sync-context";
 import { SendError } from "./sync-run";
-import { selectKnownFiles, uploadStarted } from "./sync-slice";
+import { seasonHashesInvalidated, selectKnownFiles, uploadStarted } from "./sync-slice";
 import { uploadDeviceFile } from "./upload-device-file";
 
 /** Makes this device's remote file equal to `state`. Returns its content hash. */
@@ -31,6 +31,10 @@ export async function pushDeviceFile(context: SyncContext, state: RootState): Pr
     const newEntries = selectUnsentEntries(getState()).filter((entry) => !entry.wasSendAttempted);
     dispatch(entriesStored(newEntries.map((entry) => ({ ...entry, wasSendAttempted: true }))));
     dispatch(uploadStarted({ previousHash: target.contentHash, contentHash }));
+    // Other devices can export this upload, so its seasons need a rebuild even if a later edit
+    // returns their hashes to the stored values.
+    const seasons = new Set(selectUnsentEntries(state).map((entry) => entry.version.season));
+    dispatch(seasonHashesInvalidated({ firstSeason: Math.min(...seasons) }));
   });
   await uploadDeviceFile(context, target, file);
   return contentHash;

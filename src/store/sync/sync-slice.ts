@@ -77,9 +77,11 @@ export const syncSlice = createSlice({
         state.seasonHashes[season] ??= null;
       }
     },
-    seasonHashesInvalidated(state) {
-      for (const season of Object.keys(state.seasonHashes)) {
-        state.seasonHashes[Number(season)] = null;
+    seasonHashesInvalidated(state, action: PayloadAction<{ firstSeason: number }>) {
+      for (const season of Object.keys(state.seasonHashes).map(Number)) {
+        if (season >= action.payload.firstSeason) {
+          state.seasonHashes[season] = null;
+        }
       }
     },
     uploadStarted(state, action: PayloadAction<{ previousHash?: number; contentHash: number }>) {

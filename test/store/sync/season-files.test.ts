@@ -1,6 +1,6 @@
 import { masterDataMerged } from "@/store/master-data/master-data-slice";
 import { commitAction } from "@/store/persistence/transaction";
-import { formOpened } from "@/store/session-slice";
+import { formClosed, formOpened } from "@/store/session-slice";
 import { updateProfile, updateSettings } from "@/store/settings/settings-thunks";
 import { refreshOtherDevices } from "@/store/sync/background-thunks";
 import { restoreDevice } from "@/store/sync/device-thunks";
@@ -205,6 +205,22 @@ test("a send that overlaps with another device's leaves both devices' records", 
   await orchard.sendRecords();
 
   expect(directory.readExportedSprayIds()).toEqual(sprays.map(({ id }) => id));
+});
+
+test("a record that moves back leaves the season that another device exported meanwhile", async () => {
+  const { directory, orchard, addDevice, spray } = await createFarmWithSentSpray();
+  const earlierSpray = await orchard.saveRecord(createSpray({ date: "2025-06-01" }));
+  await orchard.sendRecords();
+  await orchard.saveRecord({ ...spray, date: "2025-08-01" });
+  orchard.dispatch(formOpened());
+  await orchard.sendRecords();
+  await (await addDevice("Tractor")).sendRecords();
+  await orchard.saveRecord(spray);
+  orchard.dispatch(formClosed());
+
+  await orchard.sendRecords();
+
+  expect(directory.readExportedSprayIds(2025)).toEqual([earlierSpray.id]);
 });
 
 describe("a device rebuilds the season files that were built without its truncated file", () => {
