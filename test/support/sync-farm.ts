@@ -67,8 +67,7 @@ export function interceptNextWrite(
   handler: (performWrite: () => Promise<void>) => Promise<unknown>,
 ) {
   const { write } = syncFolder;
-  const spy = jest.spyOn(syncFolder, "write").mockImplementation(async (filePath, bytes) => {
-    spy.mockRestore();
+  jest.spyOn(syncFolder, "write").mockImplementationOnce(async (filePath, bytes) => {
     await handler(() => write(filePath, bytes));
   });
 }
@@ -100,7 +99,7 @@ export function failRequests(
 /** Sends and returns the requests that the send made. */
 export async function measureSend(device: DeviceDriver) {
   const spies = (["list", "read", "write"] as const).map((method) =>
-    jest.spyOn(device.services.syncFolder, method),
+    jest.spyOn(device.services.syncFolder, method).mockClear(),
   );
   await device.sendRecords();
   const [listCalls, readCalls, writeCalls] = spies.map((spy) => spy.mock.calls);
