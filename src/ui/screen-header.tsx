@@ -9,6 +9,7 @@ import { sizes, spacing } from "@/theme/tokens";
 import { IconButton } from "./icon-button";
 import { navigateBack } from "./navigate-back";
 import { Text } from "./text";
+import { useIsNarrowLayout } from "./use-is-narrow-layout";
 
 type ScreenHeaderProps = {
   readonly title?: string;
@@ -25,21 +26,24 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useLocalization();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon={navigationIcon === "back" ? ArrowLeft02Icon : Cancel01Icon}
-        accessibilityLabel={t(`common.${navigationIcon}`)}
-        onPress={onNavigateBack}
-      />
-      <View style={styles.title}>
-        {title ? (
-          <Text role="heading" variant="title" weight="medium" numberOfLines={2}>
-            {title}
-          </Text>
-        ) : null}
+    <View style={[styles.header, isNarrow && styles.wrappingHeader]}>
+      <View style={styles.leading}>
+        <IconButton
+          icon={navigationIcon === "back" ? ArrowLeft02Icon : Cancel01Icon}
+          accessibilityLabel={t(`common.${navigationIcon}`)}
+          onPress={onNavigateBack}
+        />
+        <View style={styles.title}>
+          {title ? (
+            <Text role="heading" variant="title" weight="medium" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
       </View>
-      {actions}
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -51,5 +55,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  // The actions move to a second line before the title breaks inside a word.
+  wrappingHeader: { flexWrap: "wrap", alignContent: "center" },
+  leading: { flexShrink: 1, flexDirection: "row", alignItems: "center" },
+  actions: { marginLeft: "auto", flexDirection: "row", alignItems: "center" },
+  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
 });
