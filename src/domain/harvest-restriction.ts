@@ -8,6 +8,7 @@ import type { Crop, MasterDataIndex } from "./master-data";
 import { createPlotMatcher, getPlotMatchKey, type PlotMatcher } from "./plot-matching";
 import type { HarvestDelivery, RecordInput, SprayRecord } from "./record";
 import { getSnapshotItem, type PlotSnapshot } from "./snapshot";
+import { compareCodeUnits } from "./text";
 import { calculateWaitingPeriod, getClearanceStatus, type WaitingPeriod } from "./waiting-period";
 
 type Spray = RecordInput<SprayRecord>;
@@ -114,7 +115,7 @@ function findSprayRestriction(
 }
 
 function compareLatestEndFirst(first: HarvestRestriction, second: HarvestRestriction): number {
-  return getEndDate(second).localeCompare(getEndDate(first));
+  return compareCodeUnits(getEndDate(second), getEndDate(first));
 }
 
 function getEndDate(restriction: HarvestRestriction): LocalDate {

@@ -1,5 +1,6 @@
 import { groupBy } from "./collections";
 import type { FarmRecord, RecordOfType, RecordType } from "./record";
+import { compareCodeUnits } from "./text";
 
 /** Read access to the records of all devices. Deleted records are absent. */
 export type RecordIndex = {
@@ -52,20 +53,13 @@ export function createRecordIndex(partitions: readonly RecordPartition[]): Recor
 /** Orders by date, then by spray time, creation time and id, so all devices agree on the order. */
 export function compareNewestFirst(first: FarmRecord, second: FarmRecord): number {
   return (
-    compareDescending(first.date, second.date) ||
-    compareDescending(getTime(first), getTime(second)) ||
-    compareDescending(first.createdAt, second.createdAt) ||
-    compareDescending(first.id, second.id)
+    compareCodeUnits(second.date, first.date) ||
+    compareCodeUnits(getTime(second), getTime(first)) ||
+    compareCodeUnits(second.createdAt, first.createdAt) ||
+    compareCodeUnits(second.id, first.id)
   );
 }
 
 function getTime(record: FarmRecord): string {
   return record.type === "spray" ? record.time : "";
-}
-
-function compareDescending(first: string, second: string): number {
-  if (first === second) {
-    return 0;
-  }
-  return first < second ? 1 : -1;
 }

@@ -20,6 +20,14 @@ export function compareByName(
   return nameCollator.compare(first.name, second.name);
 }
 
+/** Orders dates, times and ids. On Hermes, each `localeCompare` call creates a platform collator. */
+export function compareCodeUnits(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
 /** The matcher accepts `fields` that contain every word of `query`, ignoring case and accents. */
 export function createSearchMatcher(
   query: string,

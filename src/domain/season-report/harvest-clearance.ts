@@ -4,7 +4,7 @@ import { findUnexpiredRestrictions, type HarvestRestriction } from "../harvest-r
 import type { LocalDate } from "../local-date";
 import { listActivePrimaryPlots } from "../primary-plot";
 import type { PlotSnapshot, ProductSnapshot } from "../snapshot";
-import { compareByName } from "../text";
+import { compareByName, compareCodeUnits } from "../text";
 import type { ClearanceStatus, WaitingPeriod } from "../waiting-period";
 
 const STATUS_ORDER: readonly ClearanceStatus[] = ["unknown", "waiting", "clear"];
@@ -48,7 +48,7 @@ export function listHarvestClearances(book: FarmBook, today: LocalDate): Harvest
     .sort(
       (first, second) =>
         STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
-        getEndDate(first).localeCompare(getEndDate(second)) ||
+        compareCodeUnits(getEndDate(first), getEndDate(second)) ||
         compareByName(first.plot, second.plot),
     );
 }

@@ -2,6 +2,7 @@ import type { FarmBook } from "../farm-book";
 import { findUnexpiredRestrictions } from "../harvest-restriction";
 import { getSeason, type LocalDate } from "../local-date";
 import type { PlotSnapshot } from "../snapshot";
+import { compareCodeUnits } from "../text";
 
 /** `endDate` is exclusive: it is the earliest harvest date. */
 export type WaitingInterval = { readonly startDate: LocalDate; readonly endDate: LocalDate };
@@ -17,7 +18,7 @@ export function listWaitingIntervals(
     .flatMap(({ spray, period: { longest } }) =>
       longest ? { startDate: spray.date, endDate: longest.earliestHarvestDate } : [],
     )
-    .sort((first, second) => first.startDate.localeCompare(second.startDate));
+    .sort((first, second) => compareCodeUnits(first.startDate, second.startDate));
 
   const mergedIntervals: typeof intervals = [];
   for (const interval of intervals) {

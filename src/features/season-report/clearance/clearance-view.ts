@@ -2,6 +2,7 @@ import type { Href } from "expo-router";
 
 import { countDaysBetween, type LocalDate } from "@/domain/local-date";
 import type { HarvestClearance, RunningPeriod } from "@/domain/season-report/harvest-clearance";
+import { compareCodeUnits } from "@/domain/text";
 import { joinDetails, type Localization } from "@/i18n/localization";
 import type { OtherDevice } from "@/store/sync/other-devices-slice";
 
@@ -106,7 +107,7 @@ export function formatDataAge(
   today: LocalDate,
 ): string | undefined {
   const [oldest] = [...devices].sort((first, second) =>
-    first.writtenAt.localeCompare(second.writtenAt),
+    compareCodeUnits(first.writtenAt, second.writtenAt),
   );
   return (
     oldest &&

@@ -1,4 +1,5 @@
 import type { StockBalance, StockMovement, StockProduct } from "@/domain/season-report/stock";
+import { compareCodeUnits } from "@/domain/text";
 import type { Localization } from "@/i18n/localization";
 
 const PREVIEW_PRODUCT_COUNT = 3;
@@ -23,7 +24,7 @@ export function pickPreviewBalances(balances: readonly StockBalance[]): StockBal
     .sort(
       (first, second) =>
         Number(second.hasShortfall) - Number(first.hasShortfall) ||
-        getLastMovementDate(second).localeCompare(getLastMovementDate(first)),
+        compareCodeUnits(getLastMovementDate(second), getLastMovementDate(first)),
     )
     .slice(0, PREVIEW_PRODUCT_COUNT);
 }
