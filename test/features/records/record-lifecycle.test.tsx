@@ -135,8 +135,10 @@ test("a picker creates a missing item without losing the form", async () => {
 
 test("a saved record ends a search that would hide it", async () => {
   await renderApp({ sentRecords: [spray] });
-  await fillField("Search plot, product or pest", "mildew");
+  await fillField("Search plot, product or pest", "scab");
+  await pressButton(/Sent/);
   await pressButton("Repeat");
+  await fillField("Pest or disease", "Mildew");
   await pressButton("Save spray");
   expect(screen.getByRole("button", { name: /Pending/ })).toBeOnTheScreen();
 });
