@@ -16,6 +16,7 @@ const UNAVAILABLE_PROPERTIES: [object, string[]][] = [
 // The real polyfills, in the order of an app start: React Native's Blob, Headers and
 // AbortController, then Expo's URL, TextDecoder, structuredClone and AbortSignal methods.
 jest.requireActual("react-native/Libraries/Core/setUpXHR");
+// Under Jest, the lazy getter that setUpXHR defines for Blob returns no constructor.
 globalThis.Blob = jest.requireActual("react-native/Libraries/Blob/Blob").default;
 // Expo has already run once, on Node's globals.
 jest.resetModules();
