@@ -4,7 +4,8 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import type { Operator } from "@/domain/master-data";
-import { ControlledTextField, createFieldSchemas } from "@/features/forms";
+import { ControlledTextField } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 import { useLocalization } from "@/i18n/use-localization";
 
 import { ItemForm, type CollectionFormProps } from "./item-form";

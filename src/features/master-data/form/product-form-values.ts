@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { PRODUCT_KINDS, PRODUCT_UNITS, type ItemInput, type Product } from "@/domain/master-data";
 import { ITEM_LIMITS } from "@/domain/master-data-limits";
-import { createFieldSchemas } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 import type { Localization } from "@/i18n/localization";
 
 import type { EditedItem } from "./item-form";

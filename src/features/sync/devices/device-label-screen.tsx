@@ -4,12 +4,8 @@ import { useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
 import { isValidDeviceLabel, MAX_DEVICE_LABEL_LENGTH } from "@/exchange/device-file/device-label";
-import {
-  ControlledTextField,
-  createFieldSchemas,
-  FormScreen,
-  useStoreWrite,
-} from "@/features/forms";
+import { ControlledTextField, FormScreen, useStoreWrite } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 import { useLocalization } from "@/i18n/use-localization";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { syncAutomatically } from "@/store/sync/background-thunks";

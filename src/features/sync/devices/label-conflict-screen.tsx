@@ -17,7 +17,7 @@ import { Screen } from "@/ui/screen";
 import { ScreenHeader } from "@/ui/screen-header";
 import { ScrollContent } from "@/ui/scroll-content";
 
-import { PageHeadingSection } from "../page-heading";
+import { PageHeadingSection } from "../page-heading-section";
 import { formatDeviceSummary } from "../sync-texts";
 import { RestoreDeviceSheet } from "./restore-device-sheet";
 

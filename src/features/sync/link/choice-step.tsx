@@ -5,7 +5,7 @@ import { Button } from "@/ui/button";
 import { ScreenFooter } from "@/ui/screen-footer";
 import { ScrollContent } from "@/ui/scroll-content";
 
-import { PageHeadingSection } from "../page-heading";
+import { PageHeadingSection } from "../page-heading-section";
 import { LinkErrorNotice } from "./link-error-notice";
 import type { LinkTask } from "./use-link-task";
 

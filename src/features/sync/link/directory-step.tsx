@@ -15,7 +15,7 @@ import { ListRow } from "@/ui/list-row";
 import { Notice } from "@/ui/notice";
 import { ScreenFooter } from "@/ui/screen-footer";
 
-import { PageHeadingSection } from "../page-heading";
+import { PageHeadingSection } from "../page-heading-section";
 import { loadDirectoryListing, type DirectoryListing } from "./directory-listing";
 import { LinkErrorNotice } from "./link-error-notice";
 import type { LinkTask } from "./use-link-task";

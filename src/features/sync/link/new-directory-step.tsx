@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
-import { ControlledTextField, createFieldSchemas } from "@/features/forms";
+import { ControlledTextField } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 import { useLocalization } from "@/i18n/use-localization";
 import { joinPath } from "@/services/remote-path";
 import { Button } from "@/ui/button";
 import { FormLayout } from "@/ui/form-layout";
-
-import { PageHeading } from "../page-heading";
+import { PageHeading } from "@/ui/page-heading";
 
 const MAX_NAME_LENGTH = 100;
 

@@ -10,7 +10,7 @@ import { IconTile } from "@/ui/icon-tile";
 import { ListRow } from "@/ui/list-row";
 import { ScrollContent } from "@/ui/scroll-content";
 
-import { PageHeadingSection } from "../page-heading";
+import { PageHeadingSection } from "../page-heading-section";
 import { LinkErrorNotice } from "./link-error-notice";
 
 const ICONS = {

@@ -8,7 +8,8 @@ import { Keyboard } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { z } from "zod";
 
-import { ControlledTextField, createFieldSchemas } from "@/features/forms";
+import { ControlledTextField } from "@/features/forms";
+import { createFieldSchemas } from "@/i18n/field-schemas";
 import { useLocalization } from "@/i18n/use-localization";
 import { useServices } from "@/services/services-context";
 import type { SignInOptions, SyncProvider } from "@/services/sync-folder";
@@ -17,8 +18,8 @@ import { Button } from "@/ui/button";
 import { FormLayout } from "@/ui/form-layout";
 import { IconButton } from "@/ui/icon-button";
 import { Notice } from "@/ui/notice";
+import { PageHeading } from "@/ui/page-heading";
 
-import { PageHeading } from "../page-heading";
 import { LinkErrorNotice } from "./link-error-notice";
 import type { LinkTask } from "./use-link-task";
 

@@ -27,6 +27,6 @@ export const pickers: typeof english = {
     search: "Anwender suchen",
     empty: "Es gibt noch keine Anwender. Legen Sie hier den ersten an.",
     create: "Neuer Anwender",
-    certificateNo: "Befähigungsnachweis {{certificateNo}}",
+    certificateNo: "Ausweisnr. {{certificateNo}}",
   },
 };
