@@ -16,7 +16,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -56,6 +64,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Until the sheet has measured itself, its list has no height limit and would render every row.
+  const { height: maxHeight } = useWindowDimensions();
   const setOpenSheetCount = use(SetOpenSheetCountContext);
   const titleRef = useRef(null);
   const sheetId = useId();
@@ -110,7 +120,7 @@ export function Sheet({
         >
           <SheetTitleRefContext value={titleRef}>
             {isTall ? (
-              <View style={styles.tallContent}>{children}</View>
+              <View style={[styles.tallContent, { maxHeight }]}>{children}</View>
             ) : (
               <BottomSheetScrollView
                 keyboardShouldPersistTaps="handled"
