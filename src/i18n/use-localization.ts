@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { createContext, use } from "react";
 
 import { getLocalization, type Localization } from "./localization";
-import { findSupportedLanguage } from "./translator";
+
+export const LocalizationContext = createContext(getLocalization("en"));
 
 /** Returns the texts and formats of the app's language and re-renders when it changes. */
 export function useLocalization(): Localization {
-  const { i18n } = useTranslation();
-  return getLocalization(findSupportedLanguage([i18n.language]));
+  return use(LocalizationContext);
 }

@@ -1,12 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { i18n } from "@/i18n/translator";
+import { LocalizationProvider } from "@/i18n/localization-provider";
 import type { AppServices } from "@/services/app-services";
 import { ServicesContext } from "@/services/services-context";
 import { ColorSchemeContext } from "@/theme/use-theme";
@@ -23,11 +22,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <KeyboardProvider>
           <ServicesContext value={services}>
             <ColorSchemeContext value={colorScheme}>
-              <I18nextProvider i18n={i18n}>
+              <LocalizationProvider>
                 <StatusBar />
                 {children}
                 <ToastHost />
-              </I18nextProvider>
+              </LocalizationProvider>
             </ColorSchemeContext>
           </ServicesContext>
         </KeyboardProvider>
