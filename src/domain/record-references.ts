@@ -37,8 +37,12 @@ export function resolveProduct(
 ): ResolvedProduct {
   const product = getSnapshotItem(record.snapshot.products, productId);
   const current = masterData.products.get(productId);
+  // Reports call this for every line of seven seasons, and a spread is several times slower.
   return {
-    ...product,
+    id: product.id,
+    name: product.name,
+    kind: product.kind,
+    unit: product.unit,
     registrationNo: product.registrationNo ?? current?.registrationNo,
     activeIngredient: product.activeIngredient ?? current?.activeIngredient,
     nPercent: product.nPercent ?? current?.nPercent,
