@@ -61,6 +61,8 @@ describe("item forms", () => {
       ...CAPTAN,
       waitingDays: undefined,
       revision: expect.any(Number),
+      baseRevision: CAPTAN.revision,
+      fieldRevisions: { waitingDays: expect.any(Number) },
     });
   });
 
