@@ -29,7 +29,7 @@ import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLocalization } from "@/i18n/use-localization";
-import { durationsMs, opacities, radii, spacing } from "@/theme/tokens";
+import { durationsMs, opacities, radii, sizes, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/use-theme";
 
 import { SetOpenSheetCountContext } from "./screen";
@@ -108,6 +108,8 @@ export function Sheet({
           accessibilityLabel={null}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isTall}
+          // Leaves a strip of backdrop to press.
+          maxDynamicContentSize={maxHeight - insets.top - sizes.touchTarget}
           enablePanDownToClose
           enableContentPanningGesture={isContentDraggable}
           topInset={insets.top}
