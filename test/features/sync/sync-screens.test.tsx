@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { openExchangeDirectory } from "@test/support/exchange-directory";
 import { createOtherDeviceFile, createSpray } from "@test/support/fixtures";
 import { readStoredRecords, readStoredState, renderApp } from "@test/support/render-app";
-import { fillField, pressButton } from "@test/support/user-actions";
+import { fillField, pressButton, pressControl } from "@test/support/user-actions";
 
 function renderSyncTab() {
   return renderApp({
@@ -124,4 +124,14 @@ test("a picked file that is not a backup gets a message", async () => {
   await pressButton(/^Restore a backup/);
 
   expect(screen.getByText(/^The file is incomplete or is not a backup/)).toBeOnTheScreen();
+});
+
+test("opening the Sync tab writes the record book that the start paused", async () => {
+  const { fileSystem } = await renderApp({ isLinked: true, pendingRecords: [createSpray()] });
+  const directory = openExchangeDirectory(fileSystem);
+  expect(directory.listFileNames()).not.toContain("record-book-2026.xlsx");
+
+  await pressControl("tab", /^Sync/);
+
+  expect(directory.listFileNames()).toContain("record-book-2026.xlsx");
 });
