@@ -36,6 +36,8 @@ function createScreenProject(platform) {
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
     transform: createTransform({ platform, supportsReactCompiler: true }),
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join("|")})`],
+    // No test uses snapshots, and loading the preset's resolver makes Node print a warning.
+    snapshotResolver: undefined,
     setupFilesAfterEnv: ["<rootDir>/test/support/screen-setup.ts"],
     moduleNameMapper: {
       ...ALIASES,
