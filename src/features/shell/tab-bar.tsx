@@ -20,6 +20,9 @@ export const TABS = [
 
 const MAX_DISPLAYED_COUNT = 99;
 
+/** With more padding, the English tabs push the count off a phone that is 360 dp wide. */
+const TAB_PADDING = 6;
+
 export type TabBarProps = {
   readonly state: { readonly index: number };
   readonly navigation: { readonly navigate: (routeName: string) => void };
@@ -86,11 +89,14 @@ export function TabBar({ state, navigation }: TabBarProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  tabs: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: spacing.sm },
-  tab: { paddingHorizontal: spacing.sm },
+  tabs: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.lg - TAB_PADDING,
+  },
+  tab: { minWidth: sizes.touchTarget, alignItems: "center", paddingHorizontal: TAB_PADDING },
   tabContent: {
     minHeight: sizes.touchTarget,
-    minWidth: spacing.xxl,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
